@@ -1,0 +1,4 @@
+import type { BaseDevice } from '@/types/device';
+import type { HandsFreeDevice } from '@/types/handsFree';
+
+export const createHandsFreeDevice = (_base: BaseDevice): HandsFreeDevice => ({});

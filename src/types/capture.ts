@@ -1,0 +1,1 @@
+export type CaptureDevice = Record<never, never>;

@@ -1,0 +1,1 @@
+export type HandsFreeDevice = Record<never, never>;

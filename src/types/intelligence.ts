@@ -1,0 +1,80 @@
+import type { EntityName } from './note';
+import type { Failure, Success } from './result';
+
+/** What one call to the model may hold: instructions, input and reply together. */
+export const MODEL_TOKEN_LIMIT = 4096;
+
+export type UnavailableCause = 'phone' | 'switchedOff' | 'downloading' | 'language';
+
+export type ModelFailure =
+  | (Failure<'unavailable'> & { cause: UnavailableCause })
+  | Failure<'busy' | 'refused' | 'tooLong' | 'garbled'>;
+
+export type ModelResult<Value> = Success<Value> | ModelFailure;
+
+export interface Embedding {
+  /** Vectors of different models cannot be compared. */
+  model: string;
+  /** Unit length, and centred so that unrelated texts score near 0. */
+  vector: Float32Array;
+}
+
+export interface ModelPassage {
+  title: string;
+  /** The note's date, in milliseconds since the epoch. */
+  date: number;
+  text: string;
+}
+
+export interface AnswerContext {
+  now: number;
+  /** The exchange that a follow-up refers to. */
+  previous?: { question: string; answer: string };
+}
+
+/** A sentence of an answer, with the zero-based places of the passages that it cites. Unchecked. */
+export interface Claim {
+  text: string;
+  passages: number[];
+}
+
+export interface TranscriptLine {
+  /** Empty when nobody was named. */
+  speaker: string;
+  text: string;
+}
+
+/** What the model found in a window. `line` is a zero-based place in that window. Unchecked. */
+export interface Finding {
+  type: 'keyPoint' | 'decision' | 'action';
+  text: string;
+  line: number;
+  owner?: string;
+  /** As it was said: "by Friday". */
+  due?: string;
+}
+
+export interface WindowSummary {
+  title: string;
+  summary: string;
+  findings: Finding[];
+}
+
+export interface Intelligence {
+  /** Whether answers and summaries can be written, in the phone's language unless one is given. */
+  checkAvailability(language?: string): Promise<ModelResult<void>>;
+  embed(text: string): Promise<ModelResult<Embedding>>;
+  /** No claims means that the passages hold no answer. */
+  answer(
+    question: string,
+    passages: ModelPassage[],
+    context: AnswerContext,
+  ): Promise<ModelResult<Claim[]>>;
+  summarize(transcript: TranscriptLine[], language: string): Promise<ModelResult<WindowSummary>>;
+  /** Joins the summaries of a meeting's windows into one. */
+  condense(
+    summaries: string[],
+    language: string,
+  ): Promise<ModelResult<Pick<WindowSummary, 'title' | 'summary'>>>;
+  extractEntities(text: string): Promise<ModelResult<EntityName[]>>;
+}

@@ -1,0 +1,1 @@
+export type ListenDevice = Record<never, never>;

@@ -1,0 +1,1 @@
+export type LockDevice = Record<never, never>;

@@ -1,0 +1,1 @@
+export type PlaybackDevice = Record<never, never>;

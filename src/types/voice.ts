@@ -1,0 +1,1 @@
+export type VoiceDevice = Record<never, never>;
