@@ -1,0 +1,50 @@
+import { isPlainObject } from 'es-toolkit/predicate';
+import { parseDocument, stringify } from 'yaml';
+import type { NoteFields } from '@/types/note';
+
+const HEAD = /^(\uFEFF?---[ \t]*\r?\n)((?:[^\n]*\n)*?)((?:---|\.\.\.)[ \t]*(?:\r?\n|$))/;
+/** Bounds the search for a closing fence in a long note that opens with a rule. */
+const MAX_HEAD_LENGTH = 64_000;
+const UNFOLDED = { lineWidth: 0 };
+
+export interface SplitFile {
+  /** Everything before the body, byte for byte: the BOM and the front matter with its fences. */
+  head: string;
+  fields: NoteFields;
+}
+
+/** Null for prose between two rules, which belongs to the body. Broken YAML has no fields. */
+function readFields(yaml: string): NoteFields | null {
+  const document = parseDocument(yaml, { uniqueKeys: false, logLevel: 'silent' });
+  if (document.errors.length > 0) return /^\s*[^\s:]+:/.test(yaml) ? {} : null;
+  try {
+    const value: unknown = document.toJS();
+    if (value === null) return yaml.trim() ? null : {};
+    // The round trip refuses an anchor that contains itself.
+    return isPlainObject(value) ? (JSON.parse(JSON.stringify(value)) as NoteFields) : null;
+  } catch {
+    return {};
+  }
+}
+
+export function splitFile(text: string): SplitFile {
+  const match = HEAD.exec(text.slice(0, MAX_HEAD_LENGTH));
+  const fields = match && readFields(match[2] ?? '');
+  if (match && fields) return { head: match[0], fields };
+  return { head: text.startsWith('\uFEFF') ? '\uFEFF' : '', fields: {} };
+}
+
+export const newHead = (fields: NoteFields) => `---\n${stringify(fields, UNFOLDED)}---\n`;
+
+/** Sets and removes keys, keeping the comments, order and quoting of the others. */
+export function changeHead(head: string, changes: NoteFields): string {
+  return head.replace(HEAD, (_, opening: string, yaml: string, closing: string) => {
+    const document = parseDocument(yaml, { uniqueKeys: false });
+    for (const [key, value] of Object.entries(changes)) {
+      if (value === undefined) document.delete(key);
+      else document.set(key, value);
+    }
+    const lineEnd = opening.endsWith('\r\n') ? '\r\n' : '\n';
+    return opening + document.toString(UNFOLDED).replace(/\r?\n/g, lineEnd) + closing;
+  });
+}

@@ -1,0 +1,7 @@
+import type { Core } from '../core';
+
+export type Meetings = ReturnType<typeof createMeetings>;
+
+export function createMeetings(_core: Core) {
+  return {};
+}

@@ -1,0 +1,139 @@
+import type { FileFault } from '@/types/note';
+import { StorageError, type StoredFile, type Vault } from '@/types/storage';
+import { LIST, list } from '../index/lists';
+import { decodeText, MAX_NOTE_BYTES, parseNoteFile, type NoteFile } from '../markdown/noteFile';
+import { nameOf } from '../markdown/paths';
+import type { CatalogEntry } from './catalog';
+import { selectTexts, type TextRow } from './noteRows';
+import type { Shelf } from './shelf';
+
+/** Some editors empty a file and then write it. One emptied longer ago than this was meant. */
+export const MID_SAVE_MS = 10_000;
+
+export interface Reading {
+  file: StoredFile;
+  content: NoteFile;
+  fault?: FileFault;
+}
+
+/** Indexed notes whose files a scan has not found where they were, by key. */
+export type Vanished = Map<number, StoredFile>;
+
+export async function readFile(vault: Vault, file: StoredFile): Promise<Reading | null> {
+  const faulty = (fault: FileFault) => ({ file, fault, content: parseNoteFile(file.path, '') });
+  if (file.size > MAX_NOTE_BYTES) return faulty('tooLarge');
+  try {
+    const bytes = await vault.read(file.path);
+    if (!bytes) return null;
+    const text = decodeText(bytes);
+    return text === null ? faulty('notUtf8') : { file, content: parseNoteFile(file.path, text) };
+  } catch (error) {
+    if (!(error instanceof StorageError)) return faulty('unreadable');
+    if (error.fault === 'notDownloaded') return faulty('notDownloaded');
+    throw error;
+  }
+}
+
+export const isPassingFault = (fault: FileFault | null | undefined) =>
+  fault === 'notDownloaded' || fault === 'unreadable';
+
+export const isMidSave = ({ file, content, fault }: Reading, known: TextRow, now: number) =>
+  !fault && !content.text && !!known.text && Math.abs(now - file.modifiedAt) < MID_SAVE_MS;
+
+export const asEntry = (row: TextRow): CatalogEntry => ({
+  id: row.id,
+  file: { path: row.path, size: row.size, modifiedAt: row.modifiedAt },
+  content: parseNoteFile(row.path, row.text),
+  fault: row.fault ?? undefined,
+  previous: row,
+});
+
+/** A file with no id is the vanished one that had its text, or else its name. */
+async function findMoved({ index }: Shelf, { file, content }: Reading, vanished: Vanished) {
+  if (vanished.size === 0) return undefined;
+  const ending = file.path.slice(file.path.lastIndexOf('/') + 1);
+  const keys: number[] = [];
+  vanished.forEach(({ size, path }, key) => {
+    if (size === file.size || path.endsWith(ending)) keys.push(key);
+  });
+  if (keys.length === 0) return undefined;
+  const rows = await selectTexts(index, `WHERE key IN ${LIST} AND file_id IS NOT id`, [list(keys)]);
+  const hasText = (row: TextRow) => row.text === content.text;
+  const namesakes = rows.filter((row) => nameOf(row.path) === nameOf(file.path));
+  return namesakes.find(hasText) ?? rows.find(hasText) ?? namesakes[0];
+}
+
+async function stillHoldsItsId(vault: Vault, row: TextRow, vanished: Vanished) {
+  if (vanished.has(row.key)) return false;
+  const reading = await readFile(vault, row);
+  return !!reading && (reading.content.id === row.id || !reading.content.text);
+}
+
+/**
+ * Reads files into the index, working out for each whether it is a known note (edited, renamed or
+ * moved), a copy of one, or new. Notes that turn up leave `vanished`, and displaced ones join it.
+ * Returns whether a file was passed over because another app seemed to be saving it.
+ */
+export async function ingest(
+  shelf: Shelf,
+  files: StoredFile[],
+  { vanished, topRevision }: { vanished: Vanished; topRevision: number },
+): Promise<boolean> {
+  const { index, catalog, device } = shelf;
+  const vault = shelf.vault();
+  const readings = await Promise.all(files.map((file) => readFile(vault, file)));
+  const known = await selectTexts(
+    index,
+    `WHERE path IN ${LIST} OR id IN ${LIST} ORDER BY fault IS NOT 'missing'`,
+    [
+      list(files.map(({ path }) => path)),
+      list(readings.flatMap((reading) => reading?.content.id ?? [])),
+    ],
+  );
+  const byId = new Map(known.map((row) => [row.id, row]));
+  const byPath = new Map(known.map((row) => [row.path, row]));
+  const taken = new Set<string>();
+
+  async function identify(reading: Reading, atPath: TextRow | undefined) {
+    const { id } = reading.content;
+    const holder = id ? byId.get(id) : undefined;
+    // A note of ours is not taken over by another file of ours: it may have moved elsewhere.
+    const isDisplaced = id && atPath?.fileId && atPath.fileId !== id;
+    if (isDisplaced) vanished.set(atPath.key, atPath);
+    const resident = isDisplaced ? undefined : atPath;
+    const isCopy =
+      id &&
+      (taken.has(id) ||
+        (holder && holder !== atPath && (await stillHoldsItsId(vault, holder, vanished))));
+    if (id && !isCopy && !(holder && resident && holder !== resident)) {
+      return { id, previous: holder ?? resident };
+    }
+    const previous = resident ?? (await findMoved(shelf, reading, vanished));
+    return { id: previous?.id ?? device.newId(), previous };
+  }
+
+  const entries: CatalogEntry[] = [];
+  const unchanged: (StoredFile & { key: number })[] = [];
+  let passedOver = false;
+  for (const [place, reading] of readings.entries()) {
+    if (!reading) continue;
+    const { file, content, fault } = reading;
+    const row = byPath.get(file.path);
+    const atPath = row && !taken.has(row.id) ? row : undefined;
+    if (atPath && !atPath.fault && isPassingFault(fault)) continue;
+    if (atPath && isMidSave(reading, atPath, device.clock.now())) {
+      passedOver = true;
+      continue;
+    }
+    const { id, previous } = await identify(reading, atPath);
+    taken.add(id);
+    if (previous) vanished.delete(previous.key);
+    const isSame = previous?.id === id && previous === atPath && previous.text === content.text;
+    if (isSame && previous.fault === (fault ?? null))
+      unchanged.push({ ...file, key: previous.key });
+    else entries.push({ ...reading, id, previous, revision: topRevision - place });
+  }
+  await catalog.put(entries);
+  await catalog.touch(unchanged);
+  return passedOver;
+}

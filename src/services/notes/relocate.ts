@@ -1,0 +1,73 @@
+import type { FolderState } from '@/types/library';
+import { fail, succeed, type Result } from '@/types/result';
+import type { Vault } from '@/types/storage';
+import { decodeText, parseNoteFile } from '../markdown/noteFile';
+import { isNotePath, numberedPath } from '../markdown/paths';
+
+interface Move {
+  from: Vault;
+  to: Vault;
+  /** From a picked folder only our notes move; other tools' files are never touched. */
+  oursOnly: boolean;
+  probeName: string;
+  report(progress: FolderState['progress']): void;
+}
+
+const sameBytes = (a: Uint8Array | null, b: Uint8Array) =>
+  a?.length === b.length && a.every((byte, place) => byte === b[place]);
+
+/** Where `inner` lies within `outer`, if it does. Handles are opaque, so a file must show it. */
+async function placeWithin(outer: Vault, inner: Vault, probeName: string): Promise<string | null> {
+  try {
+    await inner.write(probeName, new Uint8Array());
+    const probe = (await outer.list()).find(({ path }) => path.endsWith(probeName));
+    return probe ? probe.path.slice(0, -probeName.length) : null;
+  } finally {
+    await inner.remove(probeName);
+  }
+}
+
+/** A copy left by an interrupted move is used again rather than doubled. */
+async function copyBeside(to: Vault, path: string, bytes: Uint8Array): Promise<string> {
+  for (let number = 1; ; number++) {
+    const candidate = numberedPath(path, number);
+    const there = await to.read(candidate);
+    if (!there) await to.write(candidate, bytes);
+    if (!there || sameBytes(there, bytes)) return candidate;
+  }
+}
+
+/** Copies and verifies the notes. The result removes the originals, once the switch is stored. */
+export async function copyNotes(move: Move): Promise<Result<() => Promise<void>>> {
+  const { from, to, oursOnly, probeName, report } = move;
+  const isInsideTarget = (await placeWithin(to, from, probeName)) !== null;
+  const targetPlace = await placeWithin(from, to, probeName);
+  const files = (isInsideTarget ? [] : await from.list()).filter(
+    ({ path }) =>
+      (targetPlace === null || !path.startsWith(targetPlace)) && (!oursOnly || isNotePath(path)),
+  );
+
+  const copies = new Map<string, string>();
+  for (const [done, { path }] of files.entries()) {
+    report({ done, total: files.length });
+    const bytes = await from.read(path);
+    if (!bytes || (oursOnly && !parseNoteFile(path, decodeText(bytes) ?? '').id)) continue;
+    const copy = await copyBeside(to, path, bytes);
+    if (!sameBytes(await to.read(copy), bytes)) {
+      await to.remove(copy);
+      return fail(
+        'unverified',
+        `“${path}” did not copy whole, so your notes stay where they were.`,
+      );
+    }
+    copies.set(path, copy);
+  }
+
+  return succeed(async () => {
+    for (const [path, copy] of copies) {
+      // An original that another app changed meanwhile stays.
+      const bytes = await from.read(path);
+      if (bytes && sameBytes(await to.read(copy), bytes)) await from.remove(path);
+    }
+  });
+}
