@@ -1,0 +1,23 @@
+import { CalendarSettings } from '@/components/calendar/CalendarSettings';
+import { ScreenshotSettings } from '@/components/capture/ScreenshotSettings';
+import { Screen, ScreenBody } from '@/components/common/Screen';
+import { SectionLabel } from '@/components/common/SectionLabel';
+import { SpeechSettings } from '@/components/listen/SpeechSettings';
+import { Header } from '@/components/navigation/Header';
+import { LocationSettings } from '@/components/notes/LocationSettings';
+
+export default function SettingsScreen() {
+  return (
+    <Screen isTab>
+      <Header title="Settings" status="No account, no tracking" />
+      <ScreenBody>
+        <SectionLabel>Capture</SectionLabel>
+        <LocationSettings />
+        <ScreenshotSettings />
+        <SpeechSettings />
+        <SectionLabel>Reminders</SectionLabel>
+        <CalendarSettings />
+      </ScreenBody>
+    </Screen>
+  );
+}

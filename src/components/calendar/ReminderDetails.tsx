@@ -1,0 +1,5 @@
+import type { Note } from '@/types/note';
+
+export function ReminderDetails(_props: { note: Note }) {
+  return null;
+}

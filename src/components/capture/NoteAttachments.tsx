@@ -1,0 +1,5 @@
+import type { Note } from '@/types/note';
+
+export function NoteAttachments(_props: { note: Note }) {
+  return null;
+}

@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { colors } from '@/constants/colors';
+import { KIND_LOOKS } from '@/constants/looks';
+import { space } from '@/constants/theme';
+import { shortWhen } from '@/services/text/times';
+import { useServices } from '@/store/context';
+import { openNote } from '@/store/navigation';
+import type { MarkedText, NoteSummary } from '@/types/note';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Marked } from '../common/Marked';
+import { NoteTile } from './NoteTile';
+
+interface Props {
+  note: NoteSummary;
+  /** A search hit's title and snippet, with the match marked. */
+  title?: MarkedText;
+  snippet?: MarkedText;
+  onPress?(note: NoteSummary): unknown;
+}
+
+function SecondLine({ note, snippet }: Pick<Props, 'note' | 'snippet'>) {
+  const step = useStore(useServices().queue.progress, (progress) => progress[note.id]?.label);
+  if (note.status === 'failed') {
+    return (
+      <AppText variant="secondary" color={colors.red}>
+        {note.problem ?? 'This could not be finished.'}
+      </AppText>
+    );
+  }
+  const isProcessing = note.status === 'processing';
+  const words = snippet?.text ? (
+    <Marked {...snippet} />
+  ) : (
+    note.snippet || KIND_LOOKS[note.kind].label
+  );
+  return (
+    <AppText variant="secondary" numberOfLines={1} color={isProcessing ? colors.gold : undefined}>
+      {isProcessing ? (step ?? 'Processing…') : words}
+    </AppText>
+  );
+}
+
+export function NoteRow({ note, title, snippet, onPress = openNote }: Props) {
+  const { clock } = useServices().device;
+  return (
+    <Card onPress={() => onPress(note)} style={styles.row}>
+      <NoteTile note={note} />
+      <View style={styles.fill}>
+        <View style={styles.row}>
+          <AppText variant="strong" numberOfLines={1} style={styles.fill}>
+            {title ? <Marked {...title} /> : note.title}
+          </AppText>
+          <AppText variant="time">{shortWhen(note.updatedAt, clock.now())}</AppText>
+        </View>
+        <SecondLine note={note} snippet={snippet} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  fill: { flex: 1 },
+});

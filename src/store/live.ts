@@ -1,0 +1,51 @@
+import { keepPreviousData, QueryClient, useQuery, type QueryKey } from '@tanstack/react-query';
+import { delay } from 'es-toolkit/promise';
+import { useIsFocused } from 'expo-router';
+import type { Services } from '@/services/createServices';
+import { onComingToFront } from '@/services/lifecycle';
+import { coalesce } from '@/services/serial';
+import { useServices } from './context';
+
+/** While a library is being indexed, screens reload no more often than this. */
+const REST_MS = 300;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // Everything is on the phone, and is stale only once the index has changed.
+    queries: { networkMode: 'always', staleTime: Infinity, gcTime: 10_000, retry: false },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** Reloads what is on screen when the index changes or the app comes to the front. */
+export function keepQueriesLive({ index, device }: Services) {
+  const invalidate = () => queryClient.invalidateQueries({}, { cancelRefetch: false });
+  const reload = coalesce(async () => {
+    // A load already under way may have read the index before the change.
+    if (queryClient.isFetching()) await invalidate();
+    await invalidate();
+    await delay(REST_MS);
+  });
+  function onChange() {
+    void queryClient.invalidateQueries({ refetchType: 'none' });
+    void reload();
+  }
+  const stops = [index.committed.subscribe(onChange), onComingToFront(device.lifecycle, onChange)];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Loads from the services, and again after each change while the screen is the one in view. */
+export function useLive<Data>(
+  queryKey: QueryKey,
+  load: (services: Services) => Promise<Data>,
+  { enabled = true, keepPrevious = false } = {},
+) {
+  const services = useServices();
+  return useQuery({
+    queryKey,
+    queryFn: () => load(services),
+    enabled,
+    subscribed: useIsFocused(),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}
