@@ -1,0 +1,3 @@
+import type { Requests } from './requests';
+
+export const meetingsRequests: Requests = {};

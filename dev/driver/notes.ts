@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { valueOf, type Requests } from './requests';
+
+const EVERY_NOTE = { limit: Number.MAX_SAFE_INTEGER };
+
+export const notesRequests: Requests = {
+  async notes({ notes }) {
+    const all = await notes.list(EVERY_NOTE);
+    return { notes: all.map(({ path, title, kind, status }) => ({ path, title, kind, status })) };
+  },
+
+  async save({ notes }, request) {
+    const { body, path } = z
+      .object({ body: z.string(), path: z.string().nullish() })
+      .parse(request);
+    const note = path ? await notes.getByPath(path) : null;
+    if (path && !note) throw new Error(`There is no note at ${path}.`);
+    const saved = note
+      ? notes.update(note.id, () => ({ body }))
+      : notes.create({ kind: 'note', body });
+    return { path: valueOf(await saved).path };
+  },
+
+  async search({ notes }, request) {
+    const { text } = z.object({ text: z.string() }).parse(request);
+    return { paths: (await notes.search(text, EVERY_NOTE)).map(({ note }) => note.path) };
+  },
+};

@@ -1,0 +1,3 @@
+export function VoiceSection() {
+  return null;
+}

@@ -1,0 +1,16 @@
+import { createContext, use } from 'react';
+import type { Services } from '@/services/createServices';
+import type { StandInDevice } from '../standins';
+
+export interface World {
+  device: StandInDevice;
+  services: Services;
+}
+
+export const WorldContext = createContext<World | null>(null);
+
+export function useWorld(): World {
+  const world = use(WorldContext);
+  if (!world) throw new Error('A section must be mounted inside the panel.');
+  return world;
+}

@@ -1,0 +1,3 @@
+import type { Sampler } from './sampler';
+
+export async function addSampleCaptures(_sampler: Sampler) {}

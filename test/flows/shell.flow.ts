@@ -1,0 +1,26 @@
+import { expect, test } from '../support/flow';
+
+test('files and the index survive a reload', async ({ app }) => {
+  await app.start();
+  const { id, revision } = await app.save('Gate code\nIt is 7781');
+  await app.restart();
+  await app.settle();
+  const note = await app.run(({ services }, id) => services.notes.get(id), id);
+  expect(note).toMatchObject({ title: 'Gate code', status: 'ready', revision });
+});
+
+test('a second tab says why it cannot open', async ({ app, context }) => {
+  await app.start();
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('Starkept is open in another tab')).toBeVisible();
+});
+
+test('every tab opens on the sample library with no serious access fault', async ({ app }) => {
+  await app.startWithSamples();
+  for (const name of ['Notes', 'Ask', 'Calendar', 'Spending', 'Settings', 'Home']) {
+    await app.openTab(name);
+    await expect(app.phone.getByRole('tab', { name, selected: true })).toBeVisible();
+    await app.expectAccessible();
+  }
+});
