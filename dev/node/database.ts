@@ -1,5 +1,4 @@
 import loadSqlite, { type Database } from '@sqlite.org/sqlite-wasm';
-import { attempt } from 'es-toolkit/util';
 import { sqlOn } from '../public/sql.mjs';
 
 const sqlite = loadSqlite({ print: () => undefined });
@@ -19,7 +18,7 @@ export function createNodeDatabase() {
       const { oo1 } = await sqlite;
       database ??= new oo1.DB();
       // What a killed app had not committed is lost.
-      attempt(() => database?.exec('ROLLBACK'));
+      database.exec('SAVEPOINT launch; ROLLBACK');
       return sqlOn(database);
     },
     /** Lets `change` at the bytes of the database file. */
