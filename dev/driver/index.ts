@@ -41,6 +41,9 @@ async function drive() {
   const device = createStandInDevice(createNodeHost(Date.now(), createNodeDatabase()));
   device.vaults.open = () => openFolderVault(root);
   device.billing.setEntitlement('active');
+  if (values['no-model']) {
+    device.intelligence.switches.setState({ model: 'phone', hasEmbedder: false });
+  }
   const services = await createServices(device);
 
   async function answer(line: string) {

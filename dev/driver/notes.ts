@@ -1,12 +1,19 @@
 import { z } from 'zod';
+import type { NoteSummary } from '@/types/note';
 import { valueOf, type Requests } from './requests';
 
 const EVERY_NOTE = { limit: Number.MAX_SAFE_INTEGER };
 
 export const notesRequests: Requests = {
-  async notes({ notes }) {
-    const all = await notes.list(EVERY_NOTE);
-    return { notes: all.map(({ path, title, kind, status }) => ({ path, title, kind, status })) };
+  async notes({ notes, names }) {
+    async function describe({ id, path, title, kind, status }: NoteSummary) {
+      const entities = await names.ofNote(id);
+      const [people, places, topics] = ['person', 'place', 'topic'].map((wanted) =>
+        entities.filter(({ type }) => type === wanted).map(({ name }) => name),
+      );
+      return { path, title, kind, status, people, places, topics };
+    }
+    return { notes: await Promise.all((await notes.list(EVERY_NOTE)).map(describe)) };
   },
 
   async save({ notes }, request) {
