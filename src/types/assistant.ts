@@ -1,5 +1,6 @@
 import type { MarkedText, NoteSummary, TextRange } from './note';
 import type { Failure, Result } from './result';
+import type { Watchable } from './signal';
 
 export interface Source {
   note: NoteSummary;
@@ -10,9 +11,24 @@ export interface Source {
   startMs: number | null;
 }
 
+/** A checked sentence of an answer, with the places in `Answer.sources` that support it. */
+export interface Statement {
+  text: string;
+  sources: number[];
+}
+
 export interface Answer {
   outcome: 'answered' | 'nothing' | 'keywords';
+  /** The question, after those that it follows up. */
+  thread: string[];
+  /** Empty unless it was answered. */
+  statements: Statement[];
+  /** What the statements cite, or the keyword results. */
   sources: Source[];
+  /** Notes that came close, when nothing answers. */
+  close: Source[];
+  /** Why there are keyword results in place of an answer. */
+  notice: { title: string; message: string } | null;
   /** What retrieval returned, best first. */
   retrieved: NoteSummary[];
 }
@@ -24,6 +40,8 @@ export interface Reply {
   answer?: Answer;
   /** The note that was saved. */
   note?: NoteSummary;
+  /** The sentence that was remembered. */
+  fact?: string;
   dueAt?: number;
   undo?(): Promise<Result<unknown>>;
   /** Set when the request was not carried out; `text` says why. */
@@ -42,6 +60,8 @@ export interface SayOptions {
   /** Confines a question to one note. */
   aboutNoteId?: string;
   signal?: AbortSignal;
+  /** Called with the notes that the model is about to read. */
+  onReading?(notes: NoteSummary[]): void;
 }
 
 /** A familiar phrase that goes straight to its action. It gives null for other words. */
@@ -52,4 +72,25 @@ export interface Assistant {
   say(text: string, options?: SayOptions): Promise<Reply>;
   /** Always a question. */
   ask(text: string, options?: SayOptions): Promise<Reply>;
+  /** A fact or a reminder, with or without its opening "remember". Never a question. */
+  remember(text: string, options?: SayOptions): Promise<Reply>;
+}
+
+export interface Exchange {
+  id: number;
+  said: string;
+  /** What the model is reading, while there is no reply. */
+  reading: NoteSummary[];
+  reply: Reply | null;
+  isUndone: boolean;
+}
+
+/** Held in memory only. */
+export interface Conversation {
+  state: Watchable<{ exchanges: Exchange[] }>;
+  /** Stops a question that is still under way. */
+  send(text: string, options?: Pick<SayOptions, 'aboutNoteId'>): Promise<Reply>;
+  stop(): void;
+  undo(exchange: Exchange): Promise<Result<unknown>>;
+  clear(): void;
 }

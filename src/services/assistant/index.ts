@@ -1,12 +1,86 @@
-import type { Assistant, Command } from '@/types/assistant';
+import type { Assistant, Command, Conversation, Reply, SayOptions } from '@/types/assistant';
+import { fail } from '@/types/result';
 import type { Ask } from '../ask';
 import type { Core } from '../core';
 import type { Listen } from '../listen';
+import { storageFailure } from '../storageFailure';
+import { READ_ONLY } from '../subscription';
+import { createConversation } from './conversation';
+import { ENGLISH } from './english';
+import { createFactKeeper } from './facts';
+import { createRequestReader } from './phrasebook';
+import { refusal } from './refusal';
+
+const MAX_LENGTH = 2000;
+const BLANK = fail('blank', 'Type or say a question first.');
+const TOO_LONG = fail(
+  'tooLong',
+  'That is over 2,000 characters. Shorten it, or save it as a note instead.',
+);
+const CANCELLED = fail('cancelled', 'All right. Nothing was saved.');
+
+type Handler = (text: string, options: SayOptions) => Promise<Reply>;
 
 export function createAssistant(
-  _core: Core,
-  _uses: { ask: Ask; listen: Listen; commands: Command[] },
-): Assistant {
-  const ask = () => Promise.reject(new Error('The assistant is not built yet.'));
-  return { say: ask, ask };
+  core: Core,
+  { ask, commands }: { ask: Ask; listen: Listen; commands: Command[] },
+): Assistant & { conversation: Conversation } {
+  const readRequest = createRequestReader(ENGLISH);
+  const keepFact = createFactKeeper(core);
+
+  /** Every way in refuses alike, and none throws. */
+  const guarded =
+    (did: Reply['did'], handle: Handler) =>
+    async (text: string, options: SayOptions = {}) => {
+      if (!core.subscription.isActive()) return refusal(did, READ_ONLY);
+      if (text.length > MAX_LENGTH) return refusal(did, TOO_LONG);
+      try {
+        return await handle(text.trim(), options);
+      } catch (error) {
+        return refusal(did, storageFailure(error));
+      }
+    };
+
+  async function tryCommands(text: string, options: SayOptions) {
+    for (const command of commands) {
+      const reply = await command(text, options);
+      if (reply) return reply;
+    }
+    return null;
+  }
+
+  const question: Handler = async (text, options) =>
+    text ? ask.answer(text, options) : refusal('ask', BLANK);
+
+  const remember: Assistant['remember'] = guarded('remember', async (text, options) => {
+    const request = readRequest(text);
+    if (request.action !== 'remember') {
+      return remember(`${ENGLISH.commands.remember[0]} ${text}`, options);
+    }
+    if (!request.fact)
+      return { did: 'remember', text: 'What should I remember?', resume: remember };
+    const reply = await tryCommands(text, options);
+    return reply?.did === 'remind' ? reply : keepFact(request.fact, options.noteId);
+  });
+
+  const say = guarded('ask', async (text, options) => {
+    const request = readRequest(text);
+    const { previous } = options;
+    if (previous?.resume && request.action === 'cancel') return refusal(previous.did, CANCELLED);
+    if (request.action === 'remember' && !request.soundsLikeQuestion) {
+      return remember(text, options);
+    }
+    const commanded = await tryCommands(text, options);
+    if (commanded) return commanded;
+    if (previous?.resume && request.action === 'other') {
+      const resumed = await previous.resume(text, options);
+      // Words that do not say when are a change of subject.
+      if (resumed.failure?.reason !== 'noDate') return resumed;
+    }
+    return question(text, options);
+  });
+
+  const conversation = createConversation(say);
+  core.wipeSteps.push(async () => conversation.clear());
+  return { say, remember, ask: guarded('ask', question), conversation };
 }
