@@ -13,21 +13,37 @@ export interface Moment {
   text: string;
   /** Null for a line that the user added without a time. */
   startMs: number | null;
+  /** What the user indented under it in another app. An update leaves it as it is. */
+  readonly details?: string;
 }
 
 export interface MeetingAction extends Moment {
   owner?: string;
   /** As it was said: "by Friday". */
   due?: string;
+  done?: boolean;
   reminderId?: string;
 }
 
-export type MeetingSource = 'mic' | 'systemAudio' | 'imported';
+export const MEETING_SOURCES = ['mic', 'systemAudio', 'imported'] as const;
 
-/** The work that comes next. A failed meeting keeps its stage, and Retry goes on from there. */
-export type MeetingStage = 'recording' | 'transcribing' | 'writing' | 'done';
+export type MeetingSource = (typeof MEETING_SOURCES)[number];
 
-/** All that a meeting's Markdown file holds. */
+/**
+ * The work that comes next. A failed meeting keeps its stage, and Retry goes on from there.
+ * At `needsModel` the transcript is whole and the note is ready; notes follow when the model can.
+ */
+export const MEETING_STAGES = [
+  'recording',
+  'transcribing',
+  'writing',
+  'needsModel',
+  'done',
+] as const;
+
+export type MeetingStage = (typeof MEETING_STAGES)[number];
+
+/** All that a meeting's Markdown file holds. Every text is plain words, not Markdown. */
 export interface Meeting {
   title: string;
   stage: MeetingStage;
@@ -48,14 +64,18 @@ export interface Meeting {
   /** Where the recording or its transcript has a hole, and why. */
   gaps: Moment[];
   transcript: TranscriptSegment[];
+  /** Fingerprints of what the app wrote, which tell it from the user's edits. */
+  written: string[];
 }
 
 export interface MeetingFiles {
   read(note: Note): Meeting;
+  /** A title given here lasts until the notes bring a better one. */
   create(
     meeting: Pick<Meeting, 'stage' | 'source' | 'language'> & Partial<Meeting>,
     options?: WriteOptions & { id?: string; createdAt?: number },
   ): Promise<WriteResult>;
+  /** Changes only the lines that differ. A title set here is the user's, and stays. */
   update(
     id: string,
     edit: (meeting: Meeting) => Partial<Meeting>,

@@ -1,0 +1,53 @@
+import type { TextRange } from '@/types/note';
+import { BULLET } from './bullets';
+import { layoutOf, LISTS, type ListName } from './layout';
+import { toWords } from './words';
+
+export { withoutTimeMarks } from './bullets';
+
+/** `jottings` and `others` are the user's own words, and were not said. */
+export type MeetingSection = ListName | 'title' | 'summary' | 'others';
+
+/** A line of a meeting's body. The range is the whole line, marks included. */
+export interface MeetingLine extends TextRange {
+  section: MeetingSection;
+  startMs: number | null;
+  speaker: string;
+  /** Its words, without Markdown or time marks. */
+  text: string;
+}
+
+/** Every line that says something, in the order of the body. The app's own headings are left out. */
+export function meetingLines(body: string): MeetingLine[] {
+  const layout = layoutOf(body);
+  let offset = 0;
+  const starts = layout.lines.map(({ length }) => (offset += length + 1) - length - 1);
+  const found: MeetingLine[] = [];
+  function add(line: number, section: MeetingSection, said: Partial<MeetingLine> = {}) {
+    const raw = layout.lines[line] ?? '';
+    const start = starts[line] ?? 0;
+    const { startMs = null, speaker = '' } = said;
+    const text = said.text ?? toWords(raw.trim().replace(/^#+ /, '').replace(BULLET, ''));
+    if (text) found.push({ start, end: start + raw.length, section, startMs, speaker, text });
+  }
+
+  if (layout.title !== null) add(layout.title, 'title');
+  for (const line of layout.summary) add(line, 'summary');
+  for (const line of layout.others) add(line, 'others');
+  for (const name of LISTS) {
+    for (const { value, line, lastLine } of layout.entries[name]) {
+      const facts = ['owner' in value && value.owner, 'due' in value && value.due].filter(Boolean);
+      add(
+        line,
+        name,
+        facts.length > 0 ? { ...value, text: `${value.text} (${facts.join(', ')})` } : value,
+      );
+      for (let under = line + 1; under <= lastLine; under++) add(under, 'others');
+    }
+  }
+  return found.sort((a, b) => a.start - b.start);
+}
+
+/** The line at this place in a meeting's body, or the next one that says something. */
+export const placeInMeeting = (body: string, offset: number): MeetingLine | null =>
+  meetingLines(body).find(({ end }) => end >= offset) ?? null;
