@@ -55,6 +55,8 @@ export interface Meeting {
   durationMs: number;
   /** In the app's own storage: a folder of 30 s WAV chunks, or the one compressed file. */
   audioPath: string | null;
+  /** Audio that is still to be recognised. */
+  unheard: { startMs: number; endMs: number }[];
   summary: string;
   keyPoints: Moment[];
   decisions: Moment[];

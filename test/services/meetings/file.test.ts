@@ -7,6 +7,7 @@ import { must, startPhone } from '../../support/phone';
 const PRICING = {
   ...{ title: 'Pricing review', stage: 'done', source: 'mic', language: 'en-GB' },
   durationMs: 2_528_000,
+  unheard: [{ startMs: 5010, endMs: 9020 }],
   summary: 'Prices go up 8% from March.',
   keyPoints: [{ text: 'Support costs doubled', startMs: 701_000 }],
   decisions: [{ text: 'Raise prices eight percent', startMs: 724_130 }],
