@@ -1,0 +1,52 @@
+import type { Command } from '@/types/assistant';
+import { findPeriod } from '../calendar/periods';
+import type { Core } from '../core';
+import { READ_ONLY } from '../subscription';
+import { counted } from '../text/counted';
+import { moneyText } from './money';
+import { sumPurchases } from './purchaseTable';
+
+const PHRASES = {
+  question:
+    /^(?:(?:please|can you|could you|tell me|remind me|show me),? )*(?:(?:how much(?: money)?|what) (?:(?:did|have) (?:I|we)|(?:I|we)(?:['’]ve| have)?) (?:been )?(?:spen[dt]|spending|(pay|paid))|(?:(?:what|how much)(?:['’]s| is| was) )?(?:my (?:total )?|total )spending)\b(.*)$/i,
+  filler: /\b(?:in total|altogether|overall|so far|in all|please)\b|[?!,]|\.$/gi,
+  merchant: /^(at|in|with|on|to|for) (?:the )?(.*[\p{L}\p{N}].*)$/iu,
+};
+
+/** "How much did I spend last month at Lidl?" The index does the sum; no model is asked. */
+export function createSpendingCommand({ device, index, folder, subscription }: Core): Command {
+  return async (text) => {
+    const [, saidPay, details] = PHRASES.question.exec(text.replace(/\s+/g, ' ').trim()) ?? [];
+    if (details === undefined) return null;
+    const now = device.clock.now();
+    const period = findPeriod(details, now);
+    const rest = (period?.rest ?? details).replace(PHRASES.filler, '').trim();
+    const [, preposition, merchant] = PHRASES.merchant.exec(rest) ?? [];
+    if (rest && !merchant) return null;
+    if (!subscription.isActive())
+      return { did: 'spending', text: READ_ONLY.message, failure: READ_ONLY };
+
+    // A half-built index would give a wrong sum.
+    await folder.scanned();
+    const asked = period ?? (merchant ? null : findPeriod('this month', now));
+    const span = { start: asked?.start ?? 0, end: Math.min(asked?.end ?? Infinity, now + 1) };
+    const totals = await sumPurchases(index, span, merchant);
+    const scope = [merchant && `at ${merchant}`, asked?.label ?? 'so far']
+      .filter(Boolean)
+      .join(' ');
+    if (totals.length > 0) {
+      const count = totals.reduce((sum, total) => sum + total.count, 0);
+      const sums = totals.map(moneyText).join(' and ');
+      return {
+        did: 'spending',
+        text: `You spent ${sums} ${scope}, on ${counted(count, 'purchase')}.`,
+      };
+    }
+
+    // "What did I pay for the sofa?" names no known merchant, and a note may hold the answer.
+    const mayBeInNotes = merchant && (saidPay || preposition?.toLowerCase() !== 'at');
+    const ever = mayBeInNotes && (await sumPurchases(index, { start: 0, end: now + 1 }, merchant));
+    if (ever && ever.length === 0) return null;
+    return { did: 'spending', text: `No purchases are logged ${scope}.` };
+  };
+}

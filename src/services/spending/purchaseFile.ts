@@ -1,0 +1,37 @@
+import { formatISO } from 'date-fns/formatISO';
+import type { NewNote } from '@/types/library';
+import type { Note } from '@/types/note';
+import { fail, type Result } from '@/types/result';
+import type { Purchase } from '@/types/spending';
+import { fullMoment } from '../calendar/wording';
+import { amountText, moneyText } from './money';
+import { readPayment } from './payment';
+
+/** Card statements are full of `*` and `#`; in the note's text they must not become markup or links. */
+const withoutMarkup = (text: string) => text.replace(/[\s*`<>[\]#]+/g, ' ').trim();
+
+export function purchaseNote(purchase: Purchase): NewNote {
+  const { merchant, currency, paidAt, card } = purchase;
+  const title = `${moneyText(purchase)} at ${withoutMarkup(merchant)}`;
+  return {
+    kind: 'purchase',
+    body: `${title}\nPaid on ${fullMoment(paidAt)}${card ? ` with ${withoutMarkup(card)}` : ''}.\n`,
+    createdAt: paidAt,
+    fields: {
+      merchant,
+      amount: amountText(purchase),
+      currency,
+      paidAt: formatISO(paidAt),
+      card: card ?? undefined,
+    },
+  };
+}
+
+export function readPurchase({ id, fields, createdAt }: Note): Result<Purchase> {
+  if (fields.id !== id) return fail('copy', 'This file is a copy of another purchase.');
+  const { merchant, amount, currency, paidAt: date, card } = fields;
+  return readPayment(
+    { merchant, amount, currency, date, card },
+    { currency: null, paidAt: createdAt },
+  );
+}
