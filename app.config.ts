@@ -1,0 +1,48 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'app.starkept';
+const GROUND = '#08080C';
+
+const config: ExpoConfig = {
+  name: 'Starkept',
+  slug: 'starkept',
+  scheme: 'starkept',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: GROUND,
+  icon: './assets/images/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    deploymentTarget: '18.0',
+    appleTeamId: process.env.APPLE_TEAM_ID,
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      backgroundColor: GROUND,
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/monochrome-icon.png',
+    },
+  },
+  plugins: [
+    // Mods run from the last plugin to the first, so the first has the last word.
+    './plugins/withPrivacy',
+    './plugins/withIntelligence',
+    './plugins/withListen',
+    './plugins/withCapture',
+    './plugins/withCalendar',
+    './plugins/withHandsFree',
+    '@bacons/apple-targets',
+    'expo-router',
+    ['expo-build-properties', { android: { minSdkVersion: 33 } }],
+    ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
+    [
+      'expo-splash-screen',
+      { image: './assets/images/splash.png', imageWidth: 176, backgroundColor: GROUND },
+    ],
+  ],
+};
+
+export default config;
