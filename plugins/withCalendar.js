@@ -23,7 +23,7 @@ module.exports = (config) =>
   withPlugins(config, [
     // First, so that its mods run after those that it corrects.
     withoutPushOrFetch,
-    ['expo-notifications', { icon: './assets/images/monochrome-icon.png', color: '#9D65FF' }],
+    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: '#9D65FF' }],
     [
       'expo-calendar',
       {

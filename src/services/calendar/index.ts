@@ -1,9 +1,10 @@
-import type { Command } from '@/types/assistant';
 import type { Occurrence, Span } from '@/types/calendar';
 import type { Core } from '../core';
 import { onComingToFront } from '../lifecycle';
 import type { Meetings } from '../meetings';
 import { coalesce } from '../serial';
+import { createActionReminders } from './actionReminders';
+import { createCalendarCommand } from './command';
 import { createMirror } from './mirror';
 import { occurrencesOf } from './occurrences';
 import { isReminderNote } from './reminderFile';
@@ -13,7 +14,7 @@ import { createSchedule } from './schedule';
 
 export type Calendar = ReturnType<typeof createCalendar>;
 
-export function createCalendar(core: Core, _uses: { meetings: Meetings }) {
+export function createCalendar(core: Core, { meetings }: { meetings: Meetings }) {
   const { device, folder, index, notes } = core;
   const schedule = createSchedule(core);
   const mirror = createMirror(core);
@@ -39,8 +40,9 @@ export function createCalendar(core: Core, _uses: { meetings: Meetings }) {
 
   return {
     ...reminders,
+    ...createActionReminders(core, meetings, reminders),
     mirror,
-    command: (async () => null) as Command,
+    command: createCalendarCommand(core, reminders),
     obstacle: schedule.obstacle,
 
     /** Asks for notifications, or opens the settings where only they can grant what is missing. */

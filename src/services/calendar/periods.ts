@@ -45,12 +45,14 @@ function readDate(words: string, now: number): Period | null {
   return onDay(day);
 }
 
+const pointAt = (words: string, now: number) =>
+  findPeriod(words, now) ?? findPeriod(`in ${words}`, now);
+
 function between(from = '', to = '', now: number): Period | null {
-  const last = findPeriod(`in ${to}`, now);
-  const latest = findPeriod(`in ${from}`, now);
+  const last = pointAt(to, now);
+  const latest = pointAt(from, now);
   // "From Monday to Friday", said on a Wednesday, starts on the Monday before that Friday.
-  const first =
-    last && latest && latest.start >= last.end ? findPeriod(`in ${from}`, last.start) : latest;
+  const first = last && latest && latest.start >= last.end ? pointAt(from, last.start) : latest;
   if (!first || !last || first.start >= last.end) return null;
   const [start, end] = [first.start, last.end - 1].map((time) => format(time, 'd MMMM yyyy'));
   return {

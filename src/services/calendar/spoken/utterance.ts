@@ -2,7 +2,12 @@ import { NUMBER_IN_WORDS, toFigures } from './english';
 
 /** Stands where words have been taken, so that their neighbours do not read as one phrase. */
 export const TAKEN = '\uFFFC';
-const LEAD_IN = /(?:\b(?:on|at|by|for|from|starting|around|before|until|due|the|this) )*$/i;
+const LEAD_IN =
+  /(?:\bstarting )?(?:\b(?:on|at|in|by|for|from|around|before|until) )?(?:\b(?:the|about|around) )?$/i;
+/** These need no "on" or "at", so one before them is the task's: "turn it on tomorrow". */
+const STANDS_ALONE =
+  /^\W*(?:on|at|in|by|from|to(?:day|night|morrow)|yesterday|this|next|every|each)\b/i;
+const DEADLINE = /(?:\b(?:starting|by|for|from|before|until) )?$/i;
 
 export type Utterance = ReturnType<typeof openUtterance>;
 
@@ -32,7 +37,7 @@ export function openUtterance(words: string) {
 
   /** Takes the words that lead into the phrase too: "by the". */
   function take(at: number, length: number) {
-    const start = text.slice(0, at).search(LEAD_IN);
+    const start = text.slice(0, at).search(STANDS_ALONE.test(text.slice(at)) ? DEADLINE : LEAD_IN);
     const end = at + length;
     sources.fill(' ', start, end);
     text = text.slice(0, start) + TAKEN.repeat(end - start) + text.slice(end);

@@ -1,0 +1,125 @@
+import { millisecondsInHour, millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import { addDays } from 'date-fns/addDays';
+import { isSameDay } from 'date-fns/isSameDay';
+import { startOfDay } from 'date-fns/startOfDay';
+import type { Repeat } from '@/types/calendar';
+import {
+  CLOCK_RULES,
+  DAY_PART,
+  DAY_PARTS,
+  likelyHours,
+  type ClockTime,
+  type DayPart,
+} from './clockTimes';
+import { takeDays } from './days';
+import { MONTH, phrase, WEEKDAY } from './english';
+import { openUtterance, TAKEN, type Rule } from './utterance';
+
+export interface When {
+  /** In the past only if the words leave no other reading. */
+  dueAt: number;
+  repeat: Repeat;
+  /** False for a bare time such as "at 5". */
+  hasDay: boolean;
+  /** The words that were not about time. */
+  rest: string;
+}
+
+const DEFAULT_HOUR = 9;
+const EVENING_PLANS = /\b(?:dinner|supper|drinks|party|concert|cinema|bed)\b/i;
+/** What is left of a date or time that does not exist: "31 February", "25:70". */
+const MISREAD = phrase`\b\d\d?(?:st|nd|rd|th)? (?:of )?(?!may\b)${MONTH}\b|\b${MONTH} \d\d?(?!\d)|\bat \d\d:\d\d`;
+
+const REPEAT_RULES: Rule<Repeat>[] = [
+  [phrase`\b(?:every|each) ?day\b|\b(?:every|each)(?= (?:${DAY_PART})\b)`, () => 'daily'],
+  [phrase`\b(?:every|each|once a) week\b|\b(?:every|each)(?= ${WEEKDAY}\b)`, () => 'weekly'],
+  [phrase`\b(?:of )?(?:every|each|once a) month\b`, () => 'monthly'],
+  // Not "the weekly report".
+  [
+    phrase`\b(daily|weekly|monthly)\b(?= ?(?:$|[^\w ])| (?:at|on|to|from|starting)\b)`,
+    ([word]) => word as Repeat,
+  ],
+];
+
+const UNIT_MS: Record<string, number> = {
+  h: millisecondsInHour,
+  m: millisecondsInMinute,
+  s: millisecondsInSecond,
+};
+const AMOUNTS: Record<string, number> = {
+  'half an': 0.5,
+  'a half': 0.5,
+  'a quarter of an': 0.25,
+  'quarter of an': 0.25,
+  'a couple of': 2,
+  'a few': 3,
+  an: 1,
+  a: 1,
+};
+const LENGTH = String.raw`(${Object.keys(AMOUNTS).join('|')}|\d{1,4}(?:\.\d+)?)( and a half)?(?: |(?<=\d))(h(?:ou)?rs?|h|min(?:ute)?s?|sec(?:ond)?s)\b(?:( and a half)| (?:and )?(\d\d?) min(?:ute)?s?\b)?`;
+
+function readLength([amount = '', half, unit = '', laterHalf, minutes]: (string | undefined)[]) {
+  const count = (AMOUNTS[amount] ?? Number(amount)) + (half || laterHalf ? 0.5 : 0);
+  return count * (UNIT_MS[unit.charAt(0)] ?? 0) + Number(minutes ?? 0) * millisecondsInMinute;
+}
+
+/** Elapsed time, which chrono-node would count on the wall clock and so get wrong at a clock change. */
+const DELAY_RULES: Rule<number>[] = [
+  [phrase`\b(?:in|after|within) (?:about )?${LENGTH}(?: from now|['’]?s? time)?`, readLength],
+  [phrase`\b${LENGTH} (?:from now|later)\b`, readLength],
+  [phrase`^(?:right )?now\W*$|\bright now\b`, () => 0],
+];
+
+const PART_RULES: Rule<{ part: DayPart; isToday: boolean }>[] = [
+  [
+    phrase`\btonight\b(?!['’])|\bthis (${DAY_PART})\b(?!['’])`,
+    ([part = 'night']) => ({ part: part as DayPart, isToday: true }),
+  ],
+  [
+    phrase`(?:\b(?:in the|at) |(?<=^|(?:${WEEKDAY}|tomorrow|today|${TAKEN}),? ))(${DAY_PART})s?\b(?!['’])`,
+    ([part]) => ({ part: part as DayPart, isToday: false }),
+  ],
+];
+
+const END_OF_DAY: Rule<ClockTime> = [
+  phrase`\bend of (?:the )?day\b`,
+  () => ({ hour: 17, minute: 0, isCertain: true }),
+];
+
+const timeOn = (day: Date, hour: number, minute = 0) => new Date(day).setHours(hour, minute, 0, 0);
+
+export const tomorrowMorning = (now: number) => timeOn(addDays(now, 1), DEFAULT_HOUR);
+
+/** The next moment that some English words name, in the phone's time zone. */
+export function findWhen(text: string, now: number, language: string): When | null {
+  const utterance = openUtterance(text);
+  const repeat = utterance.takeFirst(REPEAT_RULES, undefined) ?? 'none';
+  const delay = utterance.takeFirst(DELAY_RULES, undefined);
+  if (delay !== null)
+    return { dueAt: now + Math.round(delay), repeat, hasDay: true, rest: utterance.rest() };
+
+  const clock = utterance.takeFirst([...CLOCK_RULES, END_OF_DAY], undefined);
+  const { part = null, isToday } = utterance.takeFirst(PART_RULES, undefined) ?? {};
+  const today = startOfDay(now);
+  const named = isToday ? [today] : takeDays(utterance, now, language);
+  const rest = utterance.rest();
+  if (!named && !clock && !part && repeat === 'none') return null;
+  if ((!named || !clock) && MISREAD.test(rest) && !(named && findWhen(rest, now, language)))
+    return null;
+
+  const days = named ?? [today, addDays(today, 1)];
+  const hours = clock
+    ? likelyHours(clock, part ?? (EVENING_PLANS.test(rest) ? 'evening' : null))
+    : [part ? DAY_PARTS[part] : DEFAULT_HOUR];
+  // "At 8", said at ten in the morning, is this evening. "Every day at 8" and "Friday at 8" are not.
+  const mayBeEvening = repeat === 'none' && (!named || named.length === 1);
+  const times = days.flatMap((day) =>
+    hours.slice(0, mayBeEvening ? 2 : 1).map((hour) => timeOn(day, hour, clock?.minute)),
+  );
+  // "Today" or "tonight", said after its usual hour, is the next full hour.
+  if (!clock && days.some((day) => isSameDay(day, now))) {
+    times.push(Math.min(timeOn(today, new Date(now).getHours() + 1), timeOn(today, 23, 59)));
+  }
+  const dueAt = times.find((time) => time > now) ?? times[0];
+  return dueAt === undefined ? null : { dueAt, repeat, hasDay: named !== null, rest };
+}

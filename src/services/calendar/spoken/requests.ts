@@ -1,0 +1,60 @@
+import type { ReminderInput } from '@/types/calendar';
+import { FULL_WEEKDAY, phrase } from './english';
+
+const POLITELY = '^(?:(?:please|can you|could you|will you|would you),? )*';
+const MAKE = '(?:set up|set|add|create|make|new|schedule)(?: me)?(?: an?)?(?: new)?';
+const CALENDAR = '(?:to|in|on|into) (?:my|the) (?:calendar|diary)';
+const QUESTION = String.raw`(?:again,? )?(?:what|where|who|whose|which|why|how|whether|if|when)\b`;
+
+interface RequestPhrase {
+  /** Its groups hold the task and its time. */
+  pattern: RegExp;
+  type: ReminderInput['type'];
+  /** Without a time, these words are a question or a search. */
+  needsTime?: boolean;
+}
+
+export const REQUESTS: RequestPhrase[] = [
+  {
+    pattern: phrase`${POLITELY}remind me,? ((?:of|about|the|my|again) .*)`,
+    type: 'reminder',
+    needsTime: true,
+  },
+  { pattern: phrase`${POLITELY}remind me\b[:,]?(.*)`, type: 'reminder' },
+  {
+    pattern: phrase`${POLITELY}(?:remember|(?:don['’]?t|do not) (?:let me )?forget) (to .*)`,
+    type: 'reminder',
+  },
+  { pattern: phrase`${POLITELY}${MAKE} reminder\b[:,]?(.*)`, type: 'reminder' },
+  { pattern: phrase`${POLITELY}(?:add|put) (.*?) ?${CALENDAR}\b[:,]?(.*)`, type: 'event' },
+  { pattern: phrase`${POLITELY}${MAKE} (?:calendar )?event\b[:,]?(.*)`, type: 'event' },
+  {
+    pattern: phrase`${POLITELY}(?:${MAKE}|book an?) ((?:meeting|appointment)\b.*)`,
+    type: 'event',
+    needsTime: true,
+  },
+  {
+    pattern: phrase`${POLITELY}schedule (?!for\b|of\b)(?:an? )?(.*)`,
+    type: 'event',
+    needsTime: true,
+  },
+  {
+    pattern: phrase`^((?:at|on|in|every|next|this|today|tonight|tomorrow)\b.*?),? remind me (.*)`,
+    type: 'reminder',
+    needsTime: true,
+  },
+];
+
+/** "Remind me what the gate code is." */
+export const ASKS_TO_RECALL = phrase`\bremind me[:,]? (?:of |about )?${QUESTION}`;
+
+/** "What did I do today?" names a day, but is no answer to "When?". */
+export const NEW_SUBJECT = phrase`${POLITELY}(?!(?:how|what) about)(?:${QUESTION}|(?:did|is|was|remind|remember)\b)`;
+
+export const UNSUPPORTED_REPEAT = phrase`\b(?:every|each) (?:other|weekday|weekend|working day|year|hour|minute|fortnight|quarter|(?:\d+|two|three|four|five|six|ten|few|second) (?:minute|hour|day|week|month|year)s?|(?:first|second|third|fourth|last) ${FULL_WEEKDAY}|${FULL_WEEKDAY}(?:,| and| to) ${FULL_WEEKDAY})\b|${FULL_WEEKDAY} of (?:every|each) month`;
+
+/** In "remind me tomorrow to book a table for Friday", this word ends the time. */
+export const TASK_START = / (?=(?:to|that|about) )/gi;
+
+export const AROUND_TITLE =
+  /^[\s,:.–-]*(?:(?:to|that|about|of|for|called)\b[\s,:]*)?|[\s,]*(?:\bplease)?[\s,.?!]*$/gi;
