@@ -25,10 +25,15 @@ export function createBilling({ keep, clock }: BaseStandIns) {
 
   const ifReachable = async <Value>(value: Value) =>
     store.getState().fault === 'unreachable' ? billingFailure('unreachable') : succeed(value);
-  const getEntitlement = () => ifReachable(store.getState().entitlement);
+  function getEntitlement() {
+    const { entitlement } = store.getState();
+    const isDue = entitlement.state !== 'expired' && (entitlement.expiresAt ?? 0) <= clock.now();
+    return ifReachable(isDue ? setEntitlement('active', entitlement.plan as PlanId) : entitlement);
+  }
 
   const billing: Billing = {
     getEntitlement,
+    changed: { subscribe: (listener) => store.subscribe(() => listener()) },
     restore: getEntitlement,
     getPlans: () =>
       ifReachable(

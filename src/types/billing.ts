@@ -1,4 +1,5 @@
 import type { Result } from './result';
+import type { Signal } from './signal';
 
 export type PlanId = 'monthly' | 'yearly';
 
@@ -23,4 +24,6 @@ export interface Billing {
   purchase(plan: PlanId): Promise<Result<Entitlement, BillingFault>>;
   restore(): Promise<Result<Entitlement, BillingFault>>;
   getEntitlement(): Promise<Result<Entitlement, BillingFault>>;
+  /** The store has news: a renewal, a refund, or a pending purchase approved. */
+  changed: Signal;
 }
