@@ -7,7 +7,7 @@ interface Timer {
 }
 
 export function createClock({ realTime, setTimer }: Host, keep: Keep) {
-  const shift = keep('clock', { ms: 0 });
+  const shift = keep('clock', { ms: 0, setByHand: 0 });
   const timers = new Set<Timer>();
   let cancelAlarm: (() => void) | undefined;
 
@@ -30,6 +30,7 @@ export function createClock({ realTime, setTimer }: Host, keep: Keep) {
   return {
     now,
     nextDue,
+    uptime: () => now() - shift.getState().setByHand,
     /** How far the clock has been moved. */
     shift,
     after(ms: number, run: () => void) {
@@ -47,7 +48,7 @@ export function createClock({ realTime, setTimer }: Host, keep: Keep) {
     set(time: number) {
       const change = time - now();
       for (const timer of timers) timer.dueAt += change;
-      shift.setState((state) => ({ ms: state.ms + change }));
+      shift.setState(({ ms, setByHand }) => ({ ms: ms + change, setByHand: setByHand + change }));
     },
   };
 }

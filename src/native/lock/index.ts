@@ -1,4 +1,27 @@
+import { authenticateAsync, type LocalAuthenticationError } from 'expo-local-authentication';
 import type { BaseDevice } from '@/types/device';
-import type { LockDevice } from '@/types/lock';
+import type { Authentication, LockDevice } from '@/types/lock';
+import { nativeLock } from '../../../modules/lock';
 
-export const createLockDevice = (_base: BaseDevice): LockDevice => ({});
+const OUTCOMES: Partial<Record<LocalAuthenticationError, Authentication>> = {
+  lockout: 'lockedOut',
+  // With the passcode as fallback, these two mean that the phone has no screen lock at all.
+  not_enrolled: 'noPasscode',
+  passcode_not_set: 'noPasscode',
+  user_cancel: 'failed',
+  authentication_failed: 'failed',
+};
+
+export const createLockDevice = ({ lifecycle }: BaseDevice): LockDevice => ({
+  guard: {
+    async authenticate(promptMessage) {
+      // Android rejects when there is no activity to show the prompt on.
+      const result = await authenticateAsync({ promptMessage }).catch(() => null);
+      if (!result) return 'cannotAsk';
+      if (result.success) return 'passed';
+      return OUTCOMES[result.error] ?? (lifecycle.getState().inFront ? 'failed' : 'cannotAsk');
+    },
+    uptime: () => nativeLock.uptime(),
+    hideFromAppSwitcher: (isHidden) => nativeLock.hideFromAppSwitcher(isHidden),
+  },
+});
