@@ -1,12 +1,6 @@
-import { EmptyState } from '@/components/common/EmptyState';
-import { Screen } from '@/components/common/Screen';
-import { Header } from '@/components/navigation/Header';
+import { router } from 'expo-router';
+import { Paywall } from '@/components/access/Paywall';
 
 export default function PaywallScreen() {
-  return (
-    <Screen>
-      <Header title="Paywall" status="0 notes" />
-      <EmptyState title="Your brain is empty. Tap + or Listen to start." />
-    </Screen>
-  );
+  return <Paywall onDone={() => router.dismissTo('/')} />;
 }

@@ -5,6 +5,10 @@ import { SectionLabel } from '@/components/common/SectionLabel';
 import { SpeechSettings } from '@/components/listen/SpeechSettings';
 import { Header } from '@/components/navigation/Header';
 import { LocationSettings } from '@/components/notes/LocationSettings';
+import { ExportSettings } from '@/components/settings/ExportSettings';
+import { LockSettings } from '@/components/settings/LockSettings';
+import { SubscriptionSettings } from '@/components/settings/SubscriptionSettings';
+import { WipeSettings } from '@/components/settings/WipeSettings';
 
 export default function SettingsScreen() {
   return (
@@ -17,6 +21,12 @@ export default function SettingsScreen() {
         <SpeechSettings />
         <SectionLabel>Reminders</SectionLabel>
         <CalendarSettings />
+        <SectionLabel>Subscription</SectionLabel>
+        <SubscriptionSettings />
+        <SectionLabel>Your data</SectionLabel>
+        <LockSettings />
+        <ExportSettings />
+        <WipeSettings />
       </ScreenBody>
     </Screen>
   );

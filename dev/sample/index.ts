@@ -12,6 +12,7 @@ export async function openSampleLibrary(world: World) {
     device.billing.setEntitlement('trial');
     await services.subscription.refresh();
   }
+  await services.isOnboarded.set(true);
   const sampler = createSampler(world);
   for (const add of [addSampleNotes, addSampleMeetings, addSampleCaptures, addSamplePlans]) {
     await add(sampler);

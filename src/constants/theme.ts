@@ -16,7 +16,9 @@ export const size = {
   button: 52,
   header: 64,
   beaconSmall: 112,
+  beaconMedium: 160,
   beacon: 176,
+  beaconLarge: 232,
   /** The widest that a dialog or a centred paragraph grows. */
   column: 340,
 } as const;

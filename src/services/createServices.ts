@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { Device } from '@/types/device';
 import { createAsk } from './ask';
 import { createAssistant } from './assistant';
@@ -10,6 +11,7 @@ import { createListen } from './listen';
 import { createLock } from './lock';
 import { createMeetings } from './meetings';
 import { createNames } from './names';
+import { createOwnership } from './ownership';
 import { createSpending } from './spending';
 import { createVoice } from './voice';
 
@@ -30,6 +32,8 @@ export async function createServices(device: Device) {
   const services = {
     ...core,
     ...{ lock, names, meetings, listen, calendar, spending, ask, assistant },
+    ownership: createOwnership(core),
+    isOnboarded: core.settings.define('isOnboarded', z.boolean(), false),
     voice: createVoice(core, { listen }),
     capture: createCapture(core, { listen }),
     graph: createGraph(core, { names }),

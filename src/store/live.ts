@@ -1,4 +1,10 @@
-import { keepPreviousData, QueryClient, useQuery, type QueryKey } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  QueryClient,
+  useQuery,
+  type Query,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { delay } from 'es-toolkit/promise';
 import { useIsFocused } from 'expo-router';
 import type { Services } from '@/services/createServices';
@@ -19,7 +25,8 @@ export const queryClient = new QueryClient({
 
 /** Reloads what is on screen when the index changes or the app comes to the front. */
 export function keepQueriesLive({ index, device }: Services) {
-  const invalidate = () => queryClient.invalidateQueries({}, { cancelRefetch: false });
+  const predicate = (query: Query) => query.meta?.readsIndex !== false;
+  const invalidate = () => queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
   const reload = coalesce(async () => {
     // A load already under way may have read the index before the change.
     if (queryClient.isFetching()) await invalidate();
@@ -27,24 +34,31 @@ export function keepQueriesLive({ index, device }: Services) {
     await delay(REST_MS);
   });
   function onChange() {
-    void queryClient.invalidateQueries({ refetchType: 'none' });
+    void queryClient.invalidateQueries({ predicate, refetchType: 'none' });
     void reload();
   }
-  const stops = [index.committed.subscribe(onChange), onComingToFront(device.lifecycle, onChange)];
+  const stops = [
+    index.committed.subscribe(onChange),
+    onComingToFront(device.lifecycle, () => queryClient.invalidateQueries()),
+  ];
   return () => stops.forEach((stop) => stop());
 }
 
-/** Loads from the services, and again after each change while the screen is the one in view. */
+/**
+ * Loads from the services, and again after each change while the screen is the one in view.
+ * What does not read the index reloads only when the app comes to the front.
+ */
 export function useLive<Data>(
   queryKey: QueryKey,
   load: (services: Services) => Promise<Data>,
-  { enabled = true, keepPrevious = false } = {},
+  { enabled = true, keepPrevious = false, readsIndex = true } = {},
 ) {
   const services = useServices();
   return useQuery({
     queryKey,
     queryFn: () => load(services),
     enabled,
+    meta: { readsIndex },
     subscribed: useIsFocused(),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });

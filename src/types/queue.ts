@@ -40,7 +40,7 @@ export interface JobProgress {
 }
 
 export interface JobContext {
-  /** Aborts when the note is deleted. */
+  /** Aborts when the note leaves the index. */
   signal: AbortSignal;
   report(progress: JobProgress): void;
   /** Writes to the index, unless the note has gone or changed since the job read it. */

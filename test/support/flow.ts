@@ -31,6 +31,7 @@ function drive(page: Page) {
       await run(async ({ device, services }) => {
         device.billing.setEntitlement('trial');
         await services.subscription.refresh();
+        await services.isOnboarded.set(true);
       });
       await expect(phone.getByRole('tab', { name: 'Home' })).toBeVisible();
     },

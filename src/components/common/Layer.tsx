@@ -1,8 +1,9 @@
 import { omit } from 'es-toolkit/object';
 import { useIsFocused } from 'expo-router';
-import { Fragment, useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
-import { BackHandler, Platform, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
+import { Fragment, useId, useLayoutEffect, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import { colors } from '@/constants/colors';
+import { useHardwareBack } from '@/store/hardwareBack';
 import { useLayers } from '@/store/layers';
 
 interface Props extends Pick<ViewProps, 'style' | 'children'> {
@@ -37,14 +38,7 @@ export function Layer({ label, onClose, style, children }: Props) {
 
   useLayoutEffect(() => useLayers.setState({ [id]: layer }));
   useLayoutEffect(() => () => useLayers.setState((layers) => omit(layers, [id]), true), [id]);
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !isFocused) return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => listener.remove();
-  }, [isFocused, onClose]);
+  useHardwareBack(onClose, isFocused);
   return null;
 }
 

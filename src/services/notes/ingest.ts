@@ -2,7 +2,7 @@ import type { FileFault } from '@/types/note';
 import { StorageError, type StoredFile, type Vault } from '@/types/storage';
 import { LIST, list } from '../index/lists';
 import { decodeText, MAX_NOTE_BYTES, parseNoteFile, type NoteFile } from '../markdown/noteFile';
-import { nameOf } from '../markdown/paths';
+import { isNotePath, nameOf } from '../markdown/paths';
 import type { CatalogEntry } from './catalog';
 import { selectTexts, type TextRow } from './noteRows';
 import type { Shelf } from './shelf';
@@ -32,6 +32,12 @@ export async function readFile(vault: Vault, file: StoredFile): Promise<Reading 
     if (error.fault === 'notDownloaded') return faulty('notDownloaded');
     throw error;
   }
+}
+
+/** Throws for a file that cannot be read now, since it may be either. */
+export async function isOurNote(vault: Vault, { path, size }: StoredFile): Promise<boolean> {
+  const bytes = isNotePath(path) && size <= MAX_NOTE_BYTES ? await vault.read(path) : null;
+  return !!bytes && parseNoteFile(path, decodeText(bytes) ?? '').id !== null;
 }
 
 export const isPassingFault = (fault: FileFault | null | undefined) =>

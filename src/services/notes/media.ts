@@ -2,6 +2,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { BaseDevice } from '@/types/device';
 import type { NoteFields } from '@/types/note';
 import type { Index } from '@/types/queue';
+import type { StoredFile } from '@/types/storage';
+import type { Shelf } from './shelf';
 
 export const MEDIA_ROOT = 'media';
 const DELETED = 'deleted';
@@ -17,6 +19,22 @@ export const isMediaPath = (path: unknown): path is string =>
 
 export const imagesOf = ({ images }: NoteFields): string[] =>
   Array.isArray(images) ? images.filter(isMediaPath) : [];
+
+export const ownerOfMedia = (path: string) => path.split('/')[1] ?? '';
+
+/** An unzipped export has its media beside the notes; the app's own storage takes a copy. */
+export async function adoptMedia({ device, index, vault }: Shelf, listing: StoredFile[]) {
+  for (const { path } of listing.filter((file) => isMediaPath(file.path))) {
+    if (await device.files.stat(path)) continue;
+    const id = ownerOfMedia(path);
+    const users = await index.query(
+      'SELECT 1 FROM notes JOIN texts USING (key) WHERE id = ? AND instr(fields, ?)',
+      [id, mediaFolderOf(id)],
+    );
+    const uri = users.length > 0 ? await vault().uriOf(path) : null;
+    if (uri) await device.files.copyIn(uri, path);
+  }
+}
 
 export async function releaseMedia({ files }: BaseDevice, noteId: string): Promise<void> {
   if ((await files.list(mediaFolderOf(noteId))).length === 0) return;

@@ -1,8 +1,8 @@
 import type { FolderState } from '@/types/library';
 import { fail, succeed, type Result } from '@/types/result';
 import type { Vault } from '@/types/storage';
-import { decodeText, parseNoteFile } from '../markdown/noteFile';
-import { isNotePath, numberedPath } from '../markdown/paths';
+import { numberedPath } from '../markdown/paths';
+import { isOurNote } from './ingest';
 
 interface Move {
   from: Vault;
@@ -43,15 +43,16 @@ export async function copyNotes(move: Move): Promise<Result<() => Promise<void>>
   const isInsideTarget = (await placeWithin(to, from, probeName)) !== null;
   const targetPlace = await placeWithin(from, to, probeName);
   const files = (isInsideTarget ? [] : await from.list()).filter(
-    ({ path }) =>
-      (targetPlace === null || !path.startsWith(targetPlace)) && (!oursOnly || isNotePath(path)),
+    ({ path }) => targetPlace === null || !path.startsWith(targetPlace),
   );
 
   const copies = new Map<string, string>();
-  for (const [done, { path }] of files.entries()) {
+  for (const [done, file] of files.entries()) {
+    const { path } = file;
     report({ done, total: files.length });
+    if (oursOnly && !(await isOurNote(from, file))) continue;
     const bytes = await from.read(path);
-    if (!bytes || (oursOnly && !parseNoteFile(path, decodeText(bytes) ?? '').id)) continue;
+    if (!bytes) continue;
     const copy = await copyBeside(to, path, bytes);
     if (!sameBytes(await to.read(copy), bytes)) {
       await to.remove(copy);

@@ -5,6 +5,7 @@ import type { StoredFile } from '@/types/storage';
 import { LIST, list } from '../index/lists';
 import { isNotePath } from '../markdown/paths';
 import { asEntry, ingest, isPassingFault, type Vanished } from './ingest';
+import { adoptMedia } from './media';
 import { selectTexts } from './noteRows';
 import type { Shelf } from './shelf';
 
@@ -92,7 +93,8 @@ export async function scanVault(
 ): Promise<boolean> {
   const { index, catalog, inTurn } = shelf;
   const known = await loadKnown(shelf);
-  const files = (await shelf.vault().list()).filter(({ path }) => isNotePath(path));
+  const listing = await shelf.vault().list();
+  const files = listing.filter(({ path }) => isNotePath(path));
   const [indexed] = await index.query<{ value: string }>(
     "SELECT value FROM meta WHERE name = 'folder'",
   );
@@ -127,5 +129,6 @@ export async function scanVault(
       sql.query("INSERT OR REPLACE INTO meta VALUES ('folder', ?)", [folderKey]),
     );
   }
+  await adoptMedia(shelf, listing);
   return lookAgain;
 }

@@ -125,6 +125,7 @@ export function createQueue({ clock, lifecycle }: BaseDevice, index: Index, note
   }
 
   onComingToFront(lifecycle, wake);
+  index.emptied.subscribe(() => running?.abort());
   notes.changed.subscribe(({ removed }) => {
     if (removed.some(({ id }) => id === running?.id)) running?.abort();
     nudge();

@@ -1,0 +1,6 @@
+import { useLive } from './live';
+
+/** Undefined until the phone has answered. */
+export const useModelAvailability = () =>
+  useLive(['model'], ({ device }) => device.intelligence.checkAvailability(), { readsIndex: false })
+    .data;
