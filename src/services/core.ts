@@ -30,6 +30,8 @@ export interface Core {
   notes: Notes;
   links: Links;
   openDraft(note: Note | null): Draft;
+  /** A job that would change this note's body should wait, or its edit would cross the user's. */
+  isBeingTypedIn(id: string): boolean;
   /** Features add their indexers and jobs as they are created, before the first scan. */
   addIndexer(indexer: Indexer): void;
   /** Runs a chore once the first scan has ended. */
@@ -82,10 +84,16 @@ export async function createCore(device: Device): Promise<{ core: Core; launch()
     unfinished.add(followed);
   }
 
+  const openDrafts = new Set<Draft>();
   const core: Core = {
     ...{ device, settings, subscription, index, queue, folder, notes, inBackground },
     links: createLinks(shelf, notes, folder),
-    openDraft: (note) => openDraft({ device, notes, saving, renamer, isSubscribed }, note),
+    openDraft: (note) =>
+      openDraft({ device, notes, saving, renamer, isSubscribed, openDrafts }, note),
+    isBeingTypedIn: (id) =>
+      [...openDrafts].some(
+        (draft) => draft.state.getState().note?.id === id && draft.isBeingTypedIn(),
+      ),
     addIndexer: catalog.addIndexer,
     wipeSteps: [],
     afterLaunch: (chore) => void chores.push(chore),

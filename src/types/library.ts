@@ -101,6 +101,8 @@ export interface Draft {
   /** False when it was opened without a subscription, or its file cannot be read. */
   editable: boolean;
   setText(text: string): void;
+  /** Whether it has unsaved text, or had a keystroke a moment ago. */
+  isBeingTypedIn(): boolean;
   save(): Promise<WriteResult<void>>;
   /** Saves, discards a blank note and renames a retitled file. On failure the draft stays open. */
   close(): Promise<WriteResult<void>>;

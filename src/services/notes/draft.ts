@@ -11,6 +11,7 @@ import type { Renamer } from './rename';
 import type { Saving } from './saving';
 
 const AUTOSAVE_MS = 2000;
+const TYPING_PAUSE_MS = 3000;
 const DONE = succeed(undefined);
 
 export interface DraftTools {
@@ -19,11 +20,12 @@ export interface DraftTools {
   saving: Saving;
   renamer: Renamer;
   isSubscribed(): boolean;
+  openDrafts: Set<Draft>;
 }
 
 /** Opens a note for editing, or a new one when `opened` is null. */
 export function openDraft(tools: DraftTools, opened: Note | null): Draft {
-  const { device, notes, saving, renamer } = tools;
+  const { device, notes, saving, renamer, openDrafts } = tools;
   const editable = tools.isSubscribed() && (!opened?.fault || opened.fault === 'missing');
   const state = createStore<DraftState>(() => ({
     text: opened?.body ?? '',
@@ -38,13 +40,12 @@ export function openDraft(tools: DraftTools, opened: Note | null): Draft {
   let typedAt = 0;
   let titleOfFile = opened?.title;
   let cancelAutosave: Unsubscribe | null = null;
-  let isOpen = true;
 
   const isDiscardable = ({ text, note, status }: DraftState) =>
     status !== 'saved' && !text.trim() && !note?.thumbnail;
 
   function scheduleAutosave() {
-    if (!isOpen) return;
+    if (!openDrafts.has(draft)) return;
     cancelAutosave ??= device.clock.after(AUTOSAVE_MS, () => {
       cancelAutosave = null;
       void inTurn(save);
@@ -124,13 +125,13 @@ export function openDraft(tools: DraftTools, opened: Note | null): Draft {
   ];
 
   function abandon() {
-    isOpen = false;
+    openDrafts.delete(draft);
     cancelAutosave?.();
     for (const unsubscribe of subscriptions) unsubscribe();
   }
 
   async function close(): Promise<WriteResult<void>> {
-    if (!isOpen) return DONE;
+    if (!openDrafts.has(draft)) return DONE;
     const saved = await saveAndName();
     if (!saved.ok) return saved;
     if (isDiscardable(state.getState()) && state.getState().note) {
@@ -141,10 +142,12 @@ export function openDraft(tools: DraftTools, opened: Note | null): Draft {
     return DONE;
   }
 
-  return {
+  const draft: Draft = {
     state,
     editable,
     abandon,
+    isBeingTypedIn: () =>
+      state.getState().status !== 'saved' || device.clock.now() - typedAt < TYPING_PAUSE_MS,
     save: () => inTurn(save),
     close: () => inTurn(close),
     setText(text) {
@@ -157,4 +160,6 @@ export function openDraft(tools: DraftTools, opened: Note | null): Draft {
       scheduleAutosave();
     },
   };
+  openDrafts.add(draft);
+  return draft;
 }

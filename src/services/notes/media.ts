@@ -41,6 +41,10 @@ export async function releaseMedia({ files }: BaseDevice, noteId: string): Promi
   await files.write(`${DELETED}/${noteId}`, new Uint8Array());
 }
 
+/** Whether a note that had media was deleted lately. */
+export const wasDeleted = async ({ files }: BaseDevice, noteId: string) =>
+  (await files.stat(`${DELETED}/${noteId}`)) !== null;
+
 export async function sweepReleasedMedia({ files, clock }: BaseDevice, index: Index) {
   for (const marker of await files.list(DELETED)) {
     if (clock.now() - marker.modifiedAt < KEPT_AFTER_DELETION) continue;
