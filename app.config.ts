@@ -26,6 +26,8 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/monochrome-icon.png',
     },
   },
+  // Siri finds intents only in the app's own target, which this puts them in.
+  experiments: { inlineModules: { watchedDirectories: ['app-intents'] } },
   plugins: [
     // Mods run from the last plugin to the first, so the first has the last word.
     './plugins/withPrivacy',

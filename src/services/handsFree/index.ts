@@ -1,21 +1,47 @@
+import { createStore } from 'zustand/vanilla';
+import type { ShownListening, VoiceSheetRequest } from '@/types/handsFree';
+import type { ListenState } from '@/types/listen';
+import type { Watchable } from '@/types/signal';
 import type { Core } from '../core';
-import type { Assistant } from '@/types/assistant';
-import type { Listen } from '../listen';
-import type { Calendar } from '../calendar';
-import type { Spending } from '../spending';
-import type { Lock } from '../lock';
+import { serveRequests } from './inbox';
+import { createPaymentSwitch } from './paymentReceiver';
+import { createPerformer, type Uses } from './perform';
+
+/** While Listen starts or stops, what is shown stays as it was. */
+const SHOWN: Partial<Record<ListenState['phase'], ShownListening>> = {
+  idle: 'idle',
+  recording: 'recording',
+  paused: 'paused',
+  interrupted: 'paused',
+};
+
+type OpenSheet = (VoiceSheetRequest & { id: string }) | null;
 
 export type HandsFree = ReturnType<typeof createHandsFree>;
 
-export function createHandsFree(
-  _core: Core,
-  _uses: {
-    assistant: Assistant;
-    listen: Listen;
-    calendar: Calendar;
-    spending: Spending;
-    lock: Lock;
-  },
-) {
-  return {};
+/** What reaches the app without a screen: Siri, the lock screen, shortcuts and automations. */
+export function createHandsFree(core: Core, uses: Uses) {
+  const { device } = core;
+  const sheet = createStore<OpenSheet>(() => null);
+  const open = (request: VoiceSheetRequest) =>
+    sheet.setState({ ...request, id: device.newId() }, true);
+
+  function show({ phase, elapsedMs }: ListenState) {
+    const shown = SHOWN[phase];
+    if (shown) core.inBackground(device.showListening(shown, elapsedMs));
+  }
+
+  uses.listen.state.subscribe((now, before) => now.phase !== before.phase && show(now));
+  // Clears a timer left running on the lock screen by an app that was killed.
+  show(uses.listen.state.getState());
+  serveRequests(core, createPerformer(core, uses, open));
+
+  return {
+    paymentReceiver: device.paymentReceiver && createPaymentSwitch(core, device.paymentReceiver),
+    voiceSheet: {
+      state: sheet as Watchable<OpenSheet>,
+      open,
+      close: () => sheet.setState(null, true),
+    },
+  };
 }
