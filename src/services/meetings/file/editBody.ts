@@ -99,7 +99,10 @@ function editList<Name extends ListName>(
       entry.value.text === item.text ? print(item, entry.markup) : printAfresh(item),
     );
   });
-  for (const { line } of unpaired) patch.set(line, null);
+  for (const { line, lastLine } of unpaired) {
+    // What the user wrote under a line outlives a new transcription.
+    for (let at = name === 'transcript' ? line : lastLine; at >= line; at--) patch.set(at, null);
+  }
   if (items.length === 0) closeList(layout, patch, name);
 }
 

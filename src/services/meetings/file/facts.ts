@@ -26,6 +26,9 @@ const fieldsSchema = z.object({
 export const stageOf = (note: Note) =>
   note.kind === 'meeting' ? fieldsSchema.shape.stage.parse(note.fields.stage) : null;
 
+export const isTranscribed = (stage: Meeting['stage']) =>
+  stage !== 'recording' && stage !== 'transcribing';
+
 export function readFacts(note: Note, phoneLanguage: string): Facts {
   const { language, unheard, ...facts } = fieldsSchema.parse(note.fields);
   return {

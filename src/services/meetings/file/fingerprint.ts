@@ -14,7 +14,7 @@ const PART_LETTERS = {
   gaps: 'g',
 };
 
-export type WrittenPart = keyof typeof PART_LETTERS;
+type WrittenPart = keyof typeof PART_LETTERS;
 
 /** The opening that the marks of one part and moment share. */
 export const markPrefix = (part: WrittenPart, startMs: number | null) =>
@@ -23,3 +23,5 @@ export const markPrefix = (part: WrittenPart, startMs: number | null) =>
 /** How `Meeting.written` records that the app wrote these words. */
 export const writtenMark = (part: WrittenPart, words: string, startMs: number | null = null) =>
   markPrefix(part, startMs) + fingerprint(words);
+
+export const isMarkOf = (part: WrittenPart, mark: string) => mark.startsWith(PART_LETTERS[part]);

@@ -1,0 +1,122 @@
+import { sumBy } from 'es-toolkit/math';
+import type { Meeting, Moment } from '@/types/meeting';
+import { SUMMARIES_ROOM, summaryTokens } from '@/types/modelRoom';
+import { elapsed } from '../../text/times';
+import { fingerprint } from '../file/fingerprint';
+import type { CheckedWindow } from './check';
+import type { WrittenNotes } from './keepEdits';
+import { mergeFindings } from './merge';
+import { fillGroups, hasSubstance, planWindows, toLines, type Window } from './windows';
+import type { Worksheet } from './worksheet';
+
+/** Early summaries are condensed in groups this large when they no longer all fit one call. */
+const GROUP_ROOM = SUMMARIES_ROOM / 3;
+/** Kept free during the meeting for its last windows, so that Stop needs no further group. */
+const SPARE_ROOM = SUMMARIES_ROOM / 4;
+
+const GAP_CAUSES = {
+  refused: 'the phone’s model declined this part',
+  garbled: 'the phone’s model gave no readable reply',
+  tooLong: 'this part was too long for the phone’s model',
+};
+
+/** One call to the model. `key` is where its reply goes on the worksheet. */
+export type Call =
+  | { kind: 'summarize'; key: string; window: Window; cuts: string[]; part: number; parts: number }
+  | { kind: 'condense'; key: string; parts: CheckedWindow[] };
+
+const keyOf = (language: string, texts: string[]) => {
+  const asked = [language, ...texts].join('\n');
+  return `${asked.length}.${fingerprint(asked)}`;
+};
+
+const sizeOf = ({ summary }: CheckedWindow) => summaryTokens(summary);
+
+/** The first window that the model has not seen, or else what it made of them all. */
+function readWindows({ transcript, language }: Meeting, sheet: Worksheet, isWhole: boolean) {
+  const windows = planWindows(toLines(transcript), sheet.cuts);
+  const cuts = windows.flatMap(([first]) => first?.id ?? []);
+  const read: CheckedWindow[] = [];
+  const missed: { startMs: number; endMs: number; cause: string; place: number }[] = [];
+  for (const [place, window] of (isWhole ? windows : windows.slice(0, -1)).entries()) {
+    const key = keyOf(
+      language,
+      window.map(({ id, speaker, text }) => `${id} ${speaker} ${text}`),
+    );
+    const reply = sheet.replies[key];
+    if (typeof reply === 'object') read.push(reply);
+    else if (reply) {
+      const adjoining = missed.at(-1)?.place === place - 1 ? missed.pop() : undefined;
+      const startMs = (adjoining ?? window[0]?.segments[0])?.startMs ?? 0;
+      const endMs = window.at(-1)?.segments.at(-1)?.endMs ?? startMs;
+      missed.push({ startMs, endMs, cause: GAP_CAUSES[reply], place });
+    } else if (hasSubstance(window, language)) {
+      const parts = windows.length;
+      return { kind: 'summarize', key, window, cuts, part: place + 1, parts } satisfies Call;
+    }
+  }
+  const gaps: Moment[] = missed.map(({ startMs, endMs, cause }) => ({
+    startMs,
+    text: `No notes from ${elapsed(startMs)} to ${elapsed(endMs)}: ${cause}.`,
+  }));
+  return { kind: 'read', read, gaps, summaries: read.filter(({ summary }) => summary) } as const;
+}
+
+function condensed(
+  parts: CheckedWindow[],
+  language: string,
+  sheet: Worksheet,
+): CheckedWindow | Call {
+  const key = keyOf(
+    language,
+    parts.map(({ summary }) => summary),
+  );
+  const reply = parts.length === 1 ? parts[0] : sheet.replies[key];
+  return typeof reply === 'object' ? reply : { kind: 'condense', key, parts };
+}
+
+/** Condenses the earliest summaries until all of them fit `room`. */
+function fitted(
+  parts: CheckedWindow[],
+  room: number,
+  language: string,
+  sheet: Worksheet,
+): CheckedWindow[] | Call {
+  let excess = sumBy(parts, sizeOf) - room;
+  if (excess <= 0) return parts;
+  const fewer: CheckedWindow[] = [];
+  // Any two go together, however long, so each round leaves fewer.
+  for (const group of fillGroups(parts, GROUP_ROOM, (part) =>
+    Math.min(sizeOf(part), GROUP_ROOM / 2),
+  )) {
+    const short = excess > 0 ? condensed(group, language, sheet) : null;
+    if (short && 'kind' in short) return short;
+    if (short) excess -= sumBy(group, sizeOf) - sizeOf(short);
+    fewer.push(...(short ? [short] : group));
+  }
+  return fitted(fewer, room, language, sheet);
+}
+
+/** What can be asked of the model while the meeting goes on. */
+export function nextEarlyCall(meeting: Meeting, sheet: Worksheet): Call | null {
+  const windows = readWindows(meeting, sheet, false);
+  if (windows.kind !== 'read') return windows;
+  const parts = fitted(windows.summaries, SUMMARIES_ROOM - SPARE_ROOM, meeting.language, sheet);
+  return 'kind' in parts ? parts : null;
+}
+
+/** The next call that a whole transcript needs, or its notes when none is left. */
+export function nextCallOrNotes(meeting: Meeting, sheet: Worksheet): Call | WrittenNotes {
+  const { transcript, language } = meeting;
+  const windows = readWindows(meeting, sheet, true);
+  if (windows.kind !== 'read') return windows;
+  const parts = fitted(windows.summaries, SUMMARIES_ROOM, language, sheet);
+  if ('kind' in parts) return parts;
+  const whole = parts.length > 0 ? condensed(parts, language, sheet) : null;
+  if (whole && 'kind' in whole) return whole;
+  return {
+    title: whole?.title || (windows.read.find(({ title }) => title)?.title ?? ''),
+    gaps: windows.gaps,
+    ...mergeFindings(windows.read, whole?.summary ?? '', transcript, language),
+  };
+}

@@ -1,0 +1,44 @@
+import { stemmer } from 'stemmer';
+import { foldedWords } from '../../text/fold';
+import { isNumber, loosenFigures, withDigits } from './numbers';
+import { GRAMMAR, HESITATIONS, NEGATIONS, REJECTING, REPORTING } from './vocabulary';
+
+/** Without a stemmer for the language, a word's opening stands for all its forms. */
+const STEM_LENGTH = 5;
+const SHORT_WORD = /^[a-z\u0370-\u052f]{1,3}$/;
+const NAME_INSIDE_A_SENTENCE = /(?<=[\p{Ll},] )\p{Lu}\p{Ll}+/gu;
+
+export const isEnglish = (language: string) => /^en\b/i.test(language);
+
+/** Folded words, spelled one way whether they were spoken or written. */
+export const wordsOf = (text: string) =>
+  withDigits(foldedWords(loosenFigures(text).replace(/\b(?:\w+n['’]t|cannot)\b/gi, 'not')));
+
+/** A word's stem, or null if it says nothing of the subject. */
+export function termOf(word: string, language: string): string | null {
+  if (isNumber(word)) return word;
+  if (NEGATIONS.has(word) || HESITATIONS.has(word)) return null;
+  if (isEnglish(language)) return GRAMMAR.has(word) || REPORTING.has(word) ? null : stemmer(word);
+  return SHORT_WORD.test(word) ? null : word.slice(0, STEM_LENGTH);
+}
+
+export const termsIn = (words: string[], language: string) =>
+  new Set(words.flatMap((word) => termOf(word, language) ?? []));
+
+export const termsOf = (text: string, language: string) => termsIn(wordsOf(text), language);
+
+/** English only, since German capitalises every noun. */
+export const namesIn = (text: string, language: string) =>
+  termsOf((isEnglish(language) && text.match(NAME_INSIDE_A_SENTENCE)?.join(' ')) || '', language);
+
+export const sentencesOf = (text: string) => text.split(/(?<=[.!?])\s+(?=\p{Lu})|(?<=[。！？]) ?/u);
+
+export const saysNo = (words: string[]) =>
+  words.some((word) => NEGATIONS.has(word) || REJECTING.test(word));
+
+/** The share of `terms` that any of the sets holds. */
+export function shareIn(terms: Set<string>, ...sets: Set<string>[]): number {
+  let found = 0;
+  for (const term of terms) if (sets.some((set) => set.has(term))) found++;
+  return terms.size > 0 ? found / terms.size : 0;
+}

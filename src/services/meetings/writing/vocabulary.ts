@@ -1,0 +1,52 @@
+// Folded words, English but for the negations. Other languages get by on word length.
+
+const setOf = (words: string) => new Set(words.split(/\s+/));
+
+export const GRAMMAR =
+  setOf(`a about all also am an and any are as at be because been being bit both
+  but by can could d did do does doing for from get go going gonna got had has have he her here him
+  his how i if in into is it its just kind know let like ll m maybe me mean might much must my need
+  needs now of off on or our out probably quite re really s shall she should so some something sort
+  still than that the their them then there these they thing things think this those to too up us ve
+  very want was we well were what when where which who why will with would you your`);
+
+export const HESITATIONS = setOf('ah eh er erm hm hmm huh mhm mm oh uh um');
+
+/** What people say while they check the microphone, arrive and leave. */
+export const SMALL_TALK = setOf(`afternoon alright blah bye check checking cheers everybody everyone
+  evening fine good goodbye great hear hello hey hi kay later mic microphone morning ok okay
+  recording right see soon sorry sound sure test testing thank thanks working yeah yep yes`);
+
+/** How notes report speech. These need not have been said, and name no subject. */
+export const REPORTING = setOf(`agree agreed agrees chose chosen conversation decide decided decides
+  decision discuss discussed discusses discussion group meeting mentioned noted participants said say
+  settled speaker speakers team`);
+
+export const NEGATIONS = setOf(`not no never nicht kein keine keinen pas non nao niet geen`);
+
+/** Other ways to say no to something. */
+export const REJECTING =
+  /^(?:without|against|instead|rather|avoid|reject|drop|skip|scrap|cancel|exclud|omit|abandon|stop|remov|eliminat|unchanged|unnecessary|forget|ditch|rid$|none|nothing|neither)/;
+
+/** Words that take back what was decided before. "Actually" counts only as a sentence's opening. */
+export const CHANGE_OF_MIND =
+  /(?:^|[.!?] )(?:(?:so|no|well|ok|okay|wait|but),? )*actually\b|\b(?:instead|after all|in the end|second thoughts?|chang(?:e|ed|ing) (?:of|our|my|the|their) (?:minds?|plans?)|scra(?:p|pp(?:ed|ing)|tch)|cancel(?:l?ed|l?ing)?|call(?:ed)? off|revers(?:e|ed|ing)|overturn(?:ed)?|go(?:ing)? back on|no longer|any ?more|postpon(?:e|ed|ing))\b/gi;
+
+/** A change of mind that names what it takes back. */
+export const WITHDRAWAL =
+  /\b(?:instead of|scrap|scratch|cancel|call(?:ed)? off|postpon)[^,.;!?]*?(?=[,.;!?]| and | because |$)/i;
+
+/** These go with any subject, so sharing one makes no two decisions the same matter. */
+export const LIGHT_VERBS = /\b(?:us|mak|tak)(?:e|es|ed|ing)\b|\b(?:put|keep|plan|idea)s?\b/gi;
+
+export const ADDITION = /\b(?:also|as well|in addition|another)\b/i;
+
+export const DATES =
+  setOf(`monday tuesday wednesday thursday friday saturday sunday january february
+  march april may june july august september october november december today tomorrow`);
+
+/** A number after one of these, or before a unit, is an amount and not a name like "room 4". */
+export const BEFORE_AN_AMOUNT = setOf('at be by from is of to');
+
+export const UNITS = setOf(`percent euro euros dollar dollars pound pounds cents minutes hours days
+  weeks months years`);
