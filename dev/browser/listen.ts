@@ -1,4 +1,38 @@
+import { once } from 'es-toolkit/function';
+import { clamp } from 'es-toolkit/math';
+import { SAMPLE_RATE } from '@/types/listen';
 import type { StandInDevice } from '../standins';
+import { createAudioCodec } from '../standins/listen/codec';
+import { markSampleMeeting } from '../standins/listen/sampleMeeting';
 
-/** What a browser does better than the plain stand-in. */
-export const listenInBrowser = (_device: StandInDevice): Partial<StandInDevice> => ({});
+async function decode(bytes: Uint8Array): Promise<Int16Array | null> {
+  const context = new OfflineAudioContext(1, 1, SAMPLE_RATE);
+  const audio = await context.decodeAudioData(bytes.slice().buffer).catch(() => null);
+  return (
+    audio && new Int16Array(audio.getChannelData(0).map((sample) => clamp(sample, -1, 1) * 32767))
+  );
+}
+
+export const loadSampleMeeting = once(async () => {
+  const response = await fetch('/sample-meeting.ogg');
+  const sound = await decode(new Uint8Array(await response.arrayBuffer()));
+  return markSampleMeeting(sound ?? new Int16Array());
+});
+
+/** A browser decodes real audio and video files, and a meeting begins when Listen does. */
+export const listenInBrowser = ({
+  files,
+  microphone,
+  systemAudio,
+}: StandInDevice): Partial<StandInDevice> => ({
+  audioCodec: createAudioCodec(files, decode),
+  microphone: {
+    ...microphone,
+    async open(listener, options) {
+      const room = options.besideOtherApps ? systemAudio : microphone;
+      const isWanted = microphone.state.getState().opensOnSample && room.waitingMs() === 0;
+      if (isWanted) room.play(await loadSampleMeeting());
+      return microphone.open(listener, options);
+    },
+  },
+});

@@ -1,4 +1,4 @@
-import type { Result } from './result';
+import type { Failure, Success } from './result';
 
 /** All audio inside the app is mono 16-bit PCM at this rate. */
 export const SAMPLE_RATE = 16_000;
@@ -123,4 +123,5 @@ export interface ListenDevice {
   audioCodec: AudioCodec;
 }
 
-export type SpeechCheck = Result<void, 'language' | 'denied'>;
+export type SpeechCheck =
+  Success<void> | (Failure<'language' | 'denied'> & { canDownload?: boolean });

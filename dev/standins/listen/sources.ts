@@ -63,7 +63,12 @@ function createStream(clock: Clock, background: Int16Array) {
 
 export function createMicrophone(clock: Clock) {
   const stream = createStream(clock, ROOM_NOISE);
-  const state = createStore(() => ({ isOpen: false, isTaken: false, canResume: true }));
+  const state = createStore(() => ({
+    isOpen: false,
+    isTaken: false,
+    canResume: true,
+    opensOnSample: true,
+  }));
   let listener: ((event: MicrophoneEvent) => void) | null = null;
   let isFlowing = false;
 

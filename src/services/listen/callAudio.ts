@@ -3,7 +3,7 @@ import { createMixer } from './mixer';
 import type { Notices } from './notices';
 import { hasSound } from './wav';
 
-const NOTICED_AFTER_MS = 9000;
+const NOTICED_AFTER_MS = 8000;
 /** Less than this is a chime on joining, not the call. */
 const PROOF_MS = 2000;
 

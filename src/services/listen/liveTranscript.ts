@@ -41,8 +41,10 @@ export function createLiveTranscript(
 
   /** A line that follows another with no pause is the same speaker's. */
   function toLine({ startMs, endMs }: Span, text: string): TranscriptSegment {
-    const before = liveText.getState().lines.at(-1);
-    return { startMs, endMs, text, speaker: before?.endMs === startMs ? before.speaker : '' };
+    const { lines, provisional } = liveText.getState();
+    const before = lines.at(-1)?.endMs === startMs ? lines.at(-1) : null;
+    const speaker = (provisional?.startMs === startMs ? provisional : before)?.speaker ?? '';
+    return { startMs, endMs, text, speaker };
   }
 
   async function settle(phrase: Waiting, wanted: Vocabulary) {

@@ -2,8 +2,8 @@ import { clamp } from 'es-toolkit/math';
 import { SAMPLES_PER_MS, type LiveSource } from '@/types/listen';
 import { joinSamples } from './wav';
 
-/** A source this far behind the other has gone quiet, and is filled in with silence. */
-const LONGEST_LAG = 500 * SAMPLES_PER_MS;
+/** A source further behind has gone quiet. iOS sends app audio up to a second at a time. */
+const LONGEST_LAG = 1300 * SAMPLES_PER_MS;
 
 /** Adds the microphone and the system's audio, which arrive in pieces of their own. */
 export function createMixer() {

@@ -1,4 +1,4 @@
-import type { LiveSource, Span } from '@/types/listen';
+import type { LiveSource } from '@/types/listen';
 import { fail, succeed, type Result } from '@/types/result';
 import { createEmitter } from '@/types/signal';
 import { mediaFolderOf } from '../notes/media';
@@ -9,6 +9,7 @@ import { requireRoom } from './limits';
 import { IDLE, NO_TEXT, type ListenParts } from './parts';
 import { createRecording, type Recording } from './recording';
 import { createRecovery } from './recovery';
+import { withSpeaker } from './turns';
 
 const NOT_RECORDING = fail('idle', 'Listen is not recording.');
 
@@ -106,15 +107,9 @@ export function createRecorder(parts: ListenParts) {
       if (text.trim()) await current?.jot(text.trim());
     },
 
-    async nameSpeaker({ startMs, endMs }: Span, name: string) {
-      const lines = liveText
-        .getState()
-        .lines.map((line) =>
-          line.startMs >= startMs && line.startMs < endMs
-            ? { ...line, speaker: name.trim() }
-            : line,
-        );
-      liveText.setState({ lines });
+    /** Names the turn that begins at this moment, and what follows it without a pause. */
+    async nameSpeaker(turnStartMs: number, name: string) {
+      liveText.setState((text) => withSpeaker(text, turnStartMs, name.trim()));
       await current?.save();
     },
   };

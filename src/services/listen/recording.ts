@@ -41,7 +41,7 @@ export function createRecording(
       level.setState(pausedMs === null ? intake.cutter.level() : 0);
       parts.recognition.abortIfOverdue();
       transcript.add(phrases);
-      if (isLive && elapsedMs >= nextSaveMs) core.inBackground(save());
+      if (elapsedMs >= nextSaveMs) core.inBackground(save());
       watchLimits();
     },
   });
@@ -62,7 +62,7 @@ export function createRecording(
         startMs: intake.savedMs(),
         text: `The microphone was interrupted for ${length}.`,
       });
-      if (isLive) core.inBackground(save());
+      core.inBackground(save());
     },
   });
 
@@ -100,6 +100,7 @@ export function createRecording(
   }
 
   async function save() {
+    if (!isLive) return;
     nextSaveMs = intake.savedMs() + saveIntervalAt(intake.savedMs());
     const saved = await write(snapshot(LONGEST_RECORDING_MS));
     if (saved.ok) notices.clear('notSaved');

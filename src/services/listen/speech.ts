@@ -27,9 +27,10 @@ export function createSpeech({ device, settings, queue }: Core) {
 
   /** Asks for a permission that was skipped, if the user is there to answer. */
   async function allow(name: keyof typeof DENIED): Promise<Result<void, 'denied'>> {
-    let state = await permissions.check(name);
-    if (state !== 'granted' && lifecycle.getState().inFront)
-      state = await permissions.request(name);
+    const before = await permissions.check(name);
+    const mayAsk = before !== 'granted' && lifecycle.getState().inFront;
+    const state = mayAsk ? await permissions.request(name) : before;
+    if (state !== before) changed.emit();
     return state === 'granted' ? succeed(undefined) : DENIED[name];
   }
 
@@ -64,12 +65,11 @@ export function createSpeech({ device, settings, queue }: Core) {
     const state = await stateOf(tag);
     if (state === 'installed') return succeed(undefined);
     const name = recogniser.nameLanguage(tag);
-    return fail(
-      'language',
-      state === 'unsupported'
-        ? `This phone cannot recognise ${name} by itself. Choose another speech language.`
-        : `${name} is not on this phone yet. Download it to turn speech into text.`,
-    );
+    const canDownload = state !== 'unsupported';
+    const message = canDownload
+      ? `${name} is not on this phone yet. Download it to turn speech into text.`
+      : `This phone cannot recognise ${name} by itself. Choose another speech language.`;
+    return { ...fail('language', message), canDownload };
   }
 
   /** As `check`, but it asks the user nothing. */

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useServices } from '@/store/context';
+import { choose } from '@/store/dialogs';
+import { useSpeechProblem } from '@/store/listen';
+import { reportFailure, showToast } from '@/store/toasts';
+import { Banner } from '../common/Banner';
+import { Chip } from '../common/Chip';
+
+/** Says why speech cannot become text yet, with the way out. It draws nothing when it can. */
+export function SpeechBanner({ language }: { language: string }) {
+  const { listen, device } = useServices();
+  const problem = useSpeechProblem(language);
+  const [isDownloading, setIsDownloading] = useState(false);
+  if (!problem) return null;
+
+  async function download() {
+    setIsDownloading(true);
+    const result = await listen.downloadLanguage(language);
+    setIsDownloading(false);
+    if (!result.ok && result.reason === 'manual') {
+      await choose({
+        title: 'Add the language',
+        message: result.message,
+        choices: [],
+        cancelLabel: 'OK',
+      });
+    } else if (reportFailure(result)) showToast({ text: result.value, tone: 'done' });
+  }
+
+  return (
+    <Banner
+      tone="waiting"
+      message={`${problem.message} Recordings are kept, and transcribed then.`}
+    >
+      {problem.reason === 'denied' ? (
+        <Chip
+          label="Open settings"
+          icon="settings-outline"
+          onPress={device.permissions.openSettings}
+        />
+      ) : (
+        problem.canDownload && (
+          <Chip
+            label={isDownloading ? 'Downloading…' : 'Download'}
+            icon="download-outline"
+            disabled={isDownloading}
+            onPress={download}
+          />
+        )
+      )}
+    </Banner>
+  );
+}
