@@ -12,5 +12,6 @@ const WORDS: Record<StorageFault, string> = {
 export function storageFailure(error: unknown) {
   if (error instanceof StorageError) return fail('storage', WORDS[error.fault]);
   if (/disk is full/.test(String(error))) return fail('storage', WORDS.full);
+  console.warn(error);
   return fail('storage', 'The phone’s storage did not respond. Try again.');
 }

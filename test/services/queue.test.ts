@@ -2,7 +2,13 @@ import { describe, expect, it } from 'vitest';
 import { createCore } from '@/services/core';
 import { nextTurn, startPhone } from '../support/phone';
 
-const job = (name, run, more = {}) => ({ name, lane: 'indexing', isWanted: () => true, run, ...more });
+const job = (name, run, more = {}) => ({
+  name,
+  lane: 'indexing',
+  isWanted: () => true,
+  run,
+  ...more,
+});
 
 function gate() {
   let open;
@@ -28,7 +34,9 @@ describe('the queue', () => {
   it('backs off while the model is busy', async () => {
     const phone = await startPhone();
     const times = [];
-    phone.services.queue.register(job('busy', async () => (times.push(phone.device.clock.now()) < 4 ? 'busy' : 'done')));
+    phone.services.queue.register(
+      job('busy', async () => (times.push(phone.device.clock.now()) < 4 ? 'busy' : 'done')),
+    );
     await phone.save('A');
     await phone.settle();
     await phone.pass(60_000);
@@ -83,7 +91,8 @@ describe('the queue', () => {
         "SELECT name FROM pragma_table_list WHERE type IN ('table', 'virtual') AND name NOT LIKE 'sqlite%' AND name != 'meta'",
       );
       expect(tables.length).toBeGreaterThan(5);
-      for (const { name } of tables) expect(await index.query(`SELECT 1 FROM ${name}`), name).toEqual([]);
+      for (const { name } of tables)
+        expect(await index.query(`SELECT 1 FROM ${name}`), name).toEqual([]);
     }
   });
 });

@@ -35,10 +35,21 @@ describe('the stores’ billing', () => {
 
   function billingOn(native) {
     const memory = new Map();
-    const products = [{ id: 'starkept.monthly', price: '€6' }, { id: 'starkept.yearly', price: '€40', trialPeriod: 'P1W' }];
+    const products = [
+      { id: 'starkept.monthly', price: '€6' },
+      { id: 'starkept.yearly', price: '€40', trialPeriod: 'P1W' },
+    ];
     return createBilling(
-      { loadProducts: async () => products, purchase: async () => 'purchased', loadOwned: async () => [], ...native },
-      { getItem: async (key) => memory.get(key) ?? null, setItem: async (key, value) => void memory.set(key, value) },
+      {
+        loadProducts: async () => products,
+        purchase: async () => 'purchased',
+        loadOwned: async () => [],
+        ...native,
+      },
+      {
+        getItem: async (key) => memory.get(key) ?? null,
+        setItem: async (key, value) => void memory.set(key, value),
+      },
     );
   }
 
@@ -52,10 +63,19 @@ describe('the stores’ billing', () => {
   it('estimates the trial and the renewal where Play gives neither', async () => {
     const purchasedAt = new Date(2027, 0, 1).getTime();
     vi.setSystemTime(purchasedAt + DAY);
-    const billing = billingOn({ loadOwned: async () => [{ productId: 'starkept.yearly', purchasedAt }] });
-    expect(must(await billing.purchase('yearly'))).toEqual({ plan: 'yearly', state: 'trial', expiresAt: purchasedAt + 7 * DAY });
+    const billing = billingOn({
+      loadOwned: async () => [{ productId: 'starkept.yearly', purchasedAt }],
+    });
+    expect(must(await billing.purchase('yearly'))).toEqual({
+      plan: 'yearly',
+      state: 'trial',
+      expiresAt: purchasedAt + 7 * DAY,
+    });
     vi.setSystemTime(purchasedAt + 8 * DAY);
-    expect(must(await billing.getEntitlement())).toMatchObject({ state: 'active', expiresAt: new Date(2028, 0, 8).getTime() });
+    expect(must(await billing.getEntitlement())).toMatchObject({
+      state: 'active',
+      expiresAt: new Date(2028, 0, 8).getTime(),
+    });
   });
 
   it('tells a failed check from an empty one, and calls an unconfirmed purchase pending', async () => {

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit/predicate';
 import type { NoteEdit } from '@/types/library';
 import { changeHead, splitFile } from './frontMatter';
-import { withUnixLineEnds } from './noteFile';
+import { asBody, withUnixLineEnds } from './noteFile';
 
 const linesOf = (text: string): string[] => text.match(/[^\r\n]*(?:\r\n?|\n)|[^\r\n]+/g) ?? [];
 
@@ -37,5 +37,5 @@ export function applyEdit(text: string, { body, fields = {} }: NoteEdit): string
   if (body === undefined) return head + oldBody;
   const lineEnd = head.includes('\r\n') ? '\r\n' : '\n';
   if (body && /[^\n\uFEFF]$/.test(head)) head += lineEnd;
-  return head + restoreLineEnds(oldBody, withUnixLineEnds(body), lineEnd);
+  return head + restoreLineEnds(oldBody, asBody(body), lineEnd);
 }

@@ -29,6 +29,9 @@ export interface NoteFile {
 
 export const withUnixLineEnds = (text: string) => text.replace(/\r\n?/g, '\n');
 
+/** Typed or shared text as a note's body holds it. */
+export const asBody = (text: string) => withUnixLineEnds(text).replaceAll('\0', '');
+
 const firstLineOf = (body: string) => FIRST_LINE.exec(body)?.[1] ?? '';
 
 export function titleOf(body: string): string {
@@ -72,10 +75,12 @@ export function parseNoteFile(path: string, text: string): NoteFile {
   };
 }
 
-/** Null when the bytes are not UTF-8. The BOM is kept, so that an edit can write it back. */
+/** Null when the bytes are not UTF-8 text. The BOM is kept, so that an edit can write it back. */
 export function decodeText(bytes: Uint8Array): string | null {
   try {
-    return new TextDecoder('utf-8', { fatal: true, ignoreBOM: true }).decode(bytes);
+    const text = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true }).decode(bytes);
+    // The index would cut it short at a NUL.
+    return text.includes('\0') ? null : text;
   } catch {
     return null;
   }

@@ -5,7 +5,7 @@ import type { Note } from '@/types/note';
 import { succeed } from '@/types/result';
 import type { Unsubscribe } from '@/types/signal';
 import { onLeavingFront } from '../lifecycle';
-import { withUnixLineEnds } from '../markdown/noteFile';
+import { asBody } from '../markdown/noteFile';
 import { createSerial } from '../serial';
 import type { Renamer } from './rename';
 import type { Saving } from './saving';
@@ -154,7 +154,7 @@ export function openDraft(tools: DraftTools, opened: Note | null): Draft {
       if (!editable || text === state.getState().text) return;
       typedAt = device.clock.now();
       state.setState(({ status }) => ({
-        text: withUnixLineEnds(text),
+        text: asBody(text),
         status: status === 'failed' ? status : 'unsaved',
       }));
       scheduleAutosave();

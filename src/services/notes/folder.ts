@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { FolderState, NotesFolder } from '@/types/library';
 import { succeed } from '@/types/result';
+import type { Unsubscribe } from '@/types/signal';
 import { onComingToFront } from '../lifecycle';
 import { coalesce, createSerial } from '../serial';
 import type { Settings } from '../settings';
@@ -25,13 +26,18 @@ export function createFolder(parts: Omit<Shelf, 'vault'>, settings: Settings): N
   const vault = () => device.vaults.open(location.getState());
   // The folder must not change under a scan.
   const alone = createSerial();
+  let looks = 0;
+  let cancelNextLook: Unsubscribe | undefined;
 
   const scan = coalesce(() =>
     alone(async () => {
       try {
         const folderKey = location.getState()?.handle ?? '';
         const lookAgain = await scanVault({ ...parts, vault }, folderKey, report);
-        if (lookAgain) device.clock.after(MID_SAVE_MS, rescan);
+        cancelNextLook?.();
+        // A download may wait a long time for a connection.
+        if (lookAgain) cancelNextLook = device.clock.after(MID_SAVE_MS * 2 ** looks++, rescan);
+        else looks = 0;
         state.setState({ progress: null, problem: null });
       } catch (error) {
         state.setState({ progress: null, problem: storageFailure(error).message });
@@ -57,9 +63,8 @@ export function createFolder(parts: Omit<Shelf, 'vault'>, settings: Settings): N
     // Refuses an unreachable folder before anything changes.
     await target.stat('.trash');
     const oursOnly = location.getState() !== null;
-    const probeName = `Starkept-${device.newId()}.txt`;
     const copied = bringNotes
-      ? await copyNotes({ from: vault(), to: target, oursOnly, probeName, report })
+      ? await copyNotes({ from: vault(), to: target, oursOnly, moveId: device.newId(), report })
       : null;
     if (copied && !copied.ok) return copied;
     await location.set(to);

@@ -2,10 +2,11 @@ import type { FileFault } from '@/types/note';
 import { StorageError, type StoredFile, type Vault } from '@/types/storage';
 import { LIST, list } from '../index/lists';
 import { decodeText, MAX_NOTE_BYTES, parseNoteFile, type NoteFile } from '../markdown/noteFile';
-import { isNotePath, nameOf } from '../markdown/paths';
+import { isNotePath } from '../markdown/paths';
 import type { CatalogEntry } from './catalog';
 import { selectTexts, type TextRow } from './noteRows';
 import type { Shelf } from './shelf';
+import type { Vanished } from './vanished';
 
 /** Some editors empty a file and then write it. One emptied longer ago than this was meant. */
 export const MID_SAVE_MS = 10_000;
@@ -16,8 +17,12 @@ export interface Reading {
   fault?: FileFault;
 }
 
-/** Indexed notes whose files a scan has not found where they were, by key. */
-export type Vanished = Map<number, StoredFile>;
+interface ScanSoFar {
+  vanished: Vanished;
+  topRevision: number;
+  /** The index describes another folder, so a file at a known path is not that note. */
+  isOtherFolder: boolean;
+}
 
 export async function readFile(vault: Vault, file: StoredFile): Promise<Reading | null> {
   const faulty = (fault: FileFault) => ({ file, fault, content: parseNoteFile(file.path, '') });
@@ -54,23 +59,8 @@ export const asEntry = (row: TextRow): CatalogEntry => ({
   previous: row,
 });
 
-/** A file with no id is the vanished one that had its text, or else its name. */
-async function findMoved({ index }: Shelf, { file, content }: Reading, vanished: Vanished) {
-  if (vanished.size === 0) return undefined;
-  const ending = file.path.slice(file.path.lastIndexOf('/') + 1);
-  const keys: number[] = [];
-  vanished.forEach(({ size, path }, key) => {
-    if (size === file.size || path.endsWith(ending)) keys.push(key);
-  });
-  if (keys.length === 0) return undefined;
-  const rows = await selectTexts(index, `WHERE key IN ${LIST} AND file_id IS NOT id`, [list(keys)]);
-  const hasText = (row: TextRow) => row.text === content.text;
-  const namesakes = rows.filter((row) => nameOf(row.path) === nameOf(file.path));
-  return namesakes.find(hasText) ?? rows.find(hasText) ?? namesakes[0];
-}
-
 async function stillHoldsItsId(vault: Vault, row: TextRow, vanished: Vanished) {
-  if (vanished.has(row.key)) return false;
+  if (vanished.files.has(row.key)) return false;
   const reading = await readFile(vault, row);
   return !!reading && (reading.content.id === row.id || !reading.content.text);
 }
@@ -78,12 +68,12 @@ async function stillHoldsItsId(vault: Vault, row: TextRow, vanished: Vanished) {
 /**
  * Reads files into the index, working out for each whether it is a known note (edited, renamed or
  * moved), a copy of one, or new. Notes that turn up leave `vanished`, and displaced ones join it.
- * Returns whether a file was passed over because another app seemed to be saving it.
+ * Returns whether a file was passed over because it is still being saved or downloaded.
  */
 export async function ingest(
   shelf: Shelf,
   files: StoredFile[],
-  { vanished, topRevision }: { vanished: Vanished; topRevision: number },
+  { vanished, topRevision, isOtherFolder }: ScanSoFar,
 ): Promise<boolean> {
   const { index, catalog, device } = shelf;
   const vault = shelf.vault();
@@ -97,7 +87,11 @@ export async function ingest(
     ],
   );
   const byId = new Map(known.map((row) => [row.id, row]));
-  const byPath = new Map(known.map((row) => [row.path, row]));
+  const byPath = new Map(
+    known
+      .filter(({ key }) => !(isOtherFolder && vanished.files.has(key)))
+      .map((row) => [row.path, row]),
+  );
   const taken = new Set<string>();
 
   async function identify(reading: Reading, atPath: TextRow | undefined) {
@@ -105,7 +99,7 @@ export async function ingest(
     const holder = id ? byId.get(id) : undefined;
     // A note of ours is not taken over by another file of ours: it may have moved elsewhere.
     const isDisplaced = id && atPath?.fileId && atPath.fileId !== id;
-    if (isDisplaced) vanished.set(atPath.key, atPath);
+    if (isDisplaced) vanished.files.set(atPath.key, atPath);
     const resident = isDisplaced ? undefined : atPath;
     const isCopy =
       id &&
@@ -114,7 +108,7 @@ export async function ingest(
     if (id && !isCopy && !(holder && resident && holder !== resident)) {
       return { id, previous: holder ?? resident };
     }
-    const previous = resident ?? (await findMoved(shelf, reading, vanished));
+    const previous = resident ?? (await vanished.findMoved(reading.file, reading.content.text));
     return { id: previous?.id ?? device.newId(), previous };
   }
 
@@ -126,6 +120,7 @@ export async function ingest(
     const { file, content, fault } = reading;
     const row = byPath.get(file.path);
     const atPath = row && !taken.has(row.id) ? row : undefined;
+    if (fault === 'notDownloaded') passedOver = true;
     if (atPath && !atPath.fault && isPassingFault(fault)) continue;
     if (atPath && isMidSave(reading, atPath, device.clock.now())) {
       passedOver = true;
@@ -133,7 +128,7 @@ export async function ingest(
     }
     const { id, previous } = await identify(reading, atPath);
     taken.add(id);
-    if (previous) vanished.delete(previous.key);
+    if (previous) vanished.files.delete(previous.key);
     const isSame = previous?.id === id && previous === atPath && previous.text === content.text;
     if (isSame && previous.fault === (fault ?? null))
       unchanged.push({ ...file, key: previous.key });

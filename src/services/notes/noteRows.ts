@@ -51,12 +51,16 @@ export const toNote = (row: TextRow): Note => ({
 export const selectRows = (index: Index, clauses: string, params: SqlValue[] = []) =>
   index.query<NoteRow>(`SELECT ${COLUMNS} FROM notes ${clauses}`, params);
 
-export const selectTexts = (index: Index, clauses: string, params: SqlValue[] = []) =>
-  index.query<TextRow>(
-    `SELECT ${COLUMNS}, text, body_start AS bodyStart, fields
+export async function selectTexts(index: Index, clauses: string, params: SqlValue[] = []) {
+  // The space shields a BOM, which SQLite's bindings drop from the start of a string.
+  const rows = await index.query<TextRow>(
+    `SELECT ${COLUMNS}, ' ' || text AS text, body_start AS bodyStart, fields
      FROM notes JOIN texts USING (key) ${clauses}`,
     params,
   );
+  for (const row of rows) row.text = row.text.slice(1);
+  return rows;
+}
 
 type NoteReader = Pick<Notes, 'get' | 'getByPath' | 'summaries' | 'list' | 'count'>;
 

@@ -9,9 +9,13 @@ interface Move {
   to: Vault;
   /** From a picked folder only our notes move; other tools' files are never touched. */
   oursOnly: boolean;
-  probeName: string;
+  /** A UUID. */
+  moveId: string;
   report(progress: FolderState['progress']): void;
 }
+
+/** A scan clears away the probe of a move that was cut short. */
+export const isProbe = (path: string) => /^Starkept-[\da-f-]{36}\.txt$/.test(path);
 
 const sameBytes = (a: Uint8Array | null, b: Uint8Array) =>
   a?.length === b.length && a.every((byte, place) => byte === b[place]);
@@ -39,7 +43,8 @@ async function copyBeside(to: Vault, path: string, bytes: Uint8Array): Promise<s
 
 /** Copies and verifies the notes. The result removes the originals, once the switch is stored. */
 export async function copyNotes(move: Move): Promise<Result<() => Promise<void>>> {
-  const { from, to, oursOnly, probeName, report } = move;
+  const { from, to, oursOnly, moveId, report } = move;
+  const probeName = `Starkept-${moveId}.txt`;
   const isInsideTarget = (await placeWithin(to, from, probeName)) !== null;
   const targetPlace = await placeWithin(from, to, probeName);
   const files = (isInsideTarget ? [] : await from.list()).filter(

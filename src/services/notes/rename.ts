@@ -5,7 +5,7 @@ import { findLinks, pickTarget, retargetLinks } from '../markdown/linkSyntax';
 import { comparable, fileNameFor, folderOf, nameOf } from '../markdown/paths';
 import type { Settings } from '../settings';
 import { findFreePath } from './freePath';
-import { asEntry } from './ingest';
+import { asEntry, isPassingFault } from './ingest';
 import { selectRows, toNote, type TextRow } from './noteRows';
 import type { Shelf } from './shelf';
 import type { WritePath } from './writePath';
@@ -19,15 +19,18 @@ export function createRenamer(shelf: Shelf, writes: WritePath, settings: Setting
   /** Renames whose links may not all be mended yet; it outlives a kill. */
   const journal = settings.define('unfinishedRenames', journalSchema, []);
 
-  async function mendLinks(from: string, to: string) {
+  /** False if a note that may link to it cannot be read just now. */
+  async function mendLinks(from: string, to: string): Promise<boolean> {
     const name = comparable(nameOf(from));
     const namesakes = await selectRows(index, 'WHERE name = ?', [name]);
     const renamed = { path: from };
     const linkers = await selectRows(index, 'WHERE key IN (SELECT key FROM links WHERE name = ?)', [
       name,
     ]);
+    let isFinished = true;
     for (const { id } of linkers) {
       const row = await writes.currentRow(id);
+      if (isPassingFault(row?.fault)) isFinished = false;
       if (!row || row.fault) continue;
       const broken = findLinks(row.text).filter(
         ({ target }) => pickTarget(target, row.path, [...namesakes, renamed]) === renamed,
@@ -35,14 +38,17 @@ export function createRenamer(shelf: Shelf, writes: WritePath, settings: Setting
       if (broken.length === 0) continue;
       await writes.store(id, row.path, retargetLinks(row.text, broken, nameOf(to)), row);
     }
+    return isFinished;
   }
 
   async function finishJournal() {
+    const unfinished = [];
     for (const { id, from } of journal.getState()) {
       const row = await writes.rowOf(id);
-      if (row && row.path !== from) await mendLinks(from, row.path);
+      if (row && row.path !== from && !(await mendLinks(from, row.path)))
+        unfinished.push({ id, from });
     }
-    if (journal.getState().length > 0) await journal.set([]);
+    if (journal.getState().length > 0) await journal.set(unfinished);
     return succeed(undefined);
   }
 

@@ -4,7 +4,7 @@ import type { Note } from '@/types/note';
 import { fail, succeed } from '@/types/result';
 import { applyEdit, restoreLineEnds } from '../markdown/editFile';
 import { newHead } from '../markdown/frontMatter';
-import { isNoteId, titleOf, withUnixLineEnds } from '../markdown/noteFile';
+import { asBody, isNoteId, titleOf, withUnixLineEnds } from '../markdown/noteFile';
 import { fileNameFor, folderOf, nameOf } from '../markdown/paths';
 import { findFreePath } from './freePath';
 import { toNote, type TextRow } from './noteRows';
@@ -28,7 +28,7 @@ export function createSaving(shelf: Shelf, writes: WritePath, renamer: Renamer) 
 
   function newFileText(id: string, { kind, body, fields, createdAt = clock.now() }: NewNote) {
     const identity = { id, kind, createdAt: new Date(createdAt).toISOString() };
-    return newHead({ ...identity, ...fields }) + withUnixLineEnds(body);
+    return newHead({ ...identity, ...fields }) + asBody(body);
   }
 
   const create: Notes['create'] = (note, options = {}) => {

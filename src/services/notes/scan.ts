@@ -1,13 +1,15 @@
-import { chunk } from 'es-toolkit/array';
+import { chunk, partition } from 'es-toolkit/array';
 import type { FolderState } from '@/types/library';
 import type { FileFault } from '@/types/note';
 import type { StoredFile } from '@/types/storage';
 import { LIST, list } from '../index/lists';
 import { isNotePath } from '../markdown/paths';
-import { asEntry, ingest, isPassingFault, type Vanished } from './ingest';
+import { asEntry, ingest, isPassingFault } from './ingest';
 import { adoptMedia } from './media';
 import { selectTexts } from './noteRows';
+import { isProbe } from './relocate';
 import type { Shelf } from './shelf';
+import { trackVanished, type Vanished } from './vanished';
 
 /** Small enough that parsing a batch never holds up a tap or a save for long. */
 const BATCH_FILES = 40;
@@ -59,7 +61,7 @@ async function settleVanished(shelf: Shelf, vanished: Vanished, keys: number[], 
   const rows = await selectTexts(index, `WHERE key IN ${LIST}`, [list(keys)]);
   // A note saved or renamed here since the listing has not vanished.
   const gone = rows.filter((row) => {
-    const listed = vanished.get(row.key);
+    const listed = vanished.files.get(row.key);
     return listed?.path === row.path && listed.modifiedAt === row.modifiedAt;
   });
   if (forget) return catalog.drop(gone);
@@ -70,7 +72,7 @@ async function settleVanished(shelf: Shelf, vanished: Vanished, keys: number[], 
     [list(gone.map(({ id }) => id))],
   );
   const heirs = new Map(
-    copies.filter(({ key }) => !vanished.has(key)).map((copy) => [copy.fileId, copy]),
+    copies.filter(({ key }) => !vanished.files.has(key)).map((copy) => [copy.fileId, copy]),
   );
   await catalog.drop([...heirs.values()]);
   await catalog.put(
@@ -100,14 +102,20 @@ export async function scanVault(
   );
   // Notes left behind in another folder are not missing.
   const isOtherFolder = indexed?.value !== folderKey;
+  const recordFolder = () =>
+    index.transaction((sql) =>
+      sql.query("INSERT OR REPLACE INTO meta VALUES ('folder', ?)", [folderKey]),
+    );
+  // So that a first scan that is cut short goes on from where it stopped.
+  if (isOtherFolder && known.length === 0) await recordFolder();
 
   const listed = new Set(files.map(({ path }) => path));
-  const knownByPath = new Map<string, KnownFile>();
-  const vanished: Vanished = new Map();
-  for (const file of known) {
-    if (listed.has(file.path) && file.fault !== 'missing') knownByPath.set(file.path, file);
-    else vanished.set(file.key, file);
-  }
+  const [inPlace, lost] = partition(
+    known,
+    ({ path, fault }) => !isOtherFolder && listed.has(path) && fault !== 'missing',
+  );
+  const knownByPath = new Map(inPlace.map((file) => [file.path, file]));
+  const vanished = trackVanished(index, lost);
   const stale = files
     .filter((file) => needsReading(file, knownByPath.get(file.path)))
     .sort((a, b) => b.modifiedAt - a.modifiedAt || a.path.length - b.path.length);
@@ -117,18 +125,15 @@ export async function scanVault(
   let lookAgain = false;
   for (const batch of inBatches(stale)) {
     report({ done, total: stale.length });
-    const scan = { vanished, topRevision: topRevision - done };
+    const scan = { vanished, isOtherFolder, topRevision: topRevision - done };
     if (await inTurn(() => ingest(shelf, batch, scan))) lookAgain = true;
     done += batch.length;
   }
-  for (const keys of chunk([...vanished.keys()], BATCH_FILES)) {
+  for (const keys of chunk([...vanished.files.keys()], BATCH_FILES)) {
     await inTurn(() => settleVanished(shelf, vanished, keys, isOtherFolder));
   }
-  if (isOtherFolder) {
-    await index.transaction((sql) =>
-      sql.query("INSERT OR REPLACE INTO meta VALUES ('folder', ?)", [folderKey]),
-    );
-  }
+  if (isOtherFolder) await recordFolder();
   await adoptMedia(shelf, listing);
+  for (const { path } of listing) if (isProbe(path)) await shelf.vault().remove(path);
   return lookAgain;
 }

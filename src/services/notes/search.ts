@@ -17,7 +17,7 @@ const TABLES = ['title_words', 'note_words'] as const;
 /** A word that no text holds, so that FTS5 itself filters by kind. */
 const kindWord = (kind: NoteKind) => `_${kind}`;
 
-function indexedWords(text: string): string {
+export function indexedWords(text: string): string {
   const folded = foldText(text).replaceAll('_', ' ');
   // "Wi-Fi" and "e-mail" are also found as one word.
   const joined = folded.includes('-') ? folded.match(/\b[a-z]{1,3}-[a-z]+/g) : null;

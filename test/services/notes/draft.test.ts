@@ -4,14 +4,18 @@ import { must, startPhone } from '../../support/phone';
 const bodies = async (phone) =>
   Object.fromEntries(
     await Promise.all(
-      (await phone.listNotes()).map(async ({ id, path }) => [path, (await phone.services.notes.get(id)).body]),
+      (await phone.listNotes()).map(async ({ id, path }) => [
+        path,
+        (await phone.services.notes.get(id)).body,
+      ]),
     ),
   );
 
 async function openPlan() {
   const phone = await startPhone();
   const draft = phone.services.openDraft(await phone.save('Plan\none'));
-  const editOutside = (word) => phone.outside.write('Plan.md', phone.outside.read('Plan.md').replace('one', word));
+  const editOutside = (word) =>
+    phone.outside.write('Plan.md', phone.outside.read('Plan.md').replace('one', word));
   return { phone, draft, editOutside };
 }
 

@@ -1,5 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { nextTurn, startPhone } from '../../support/phone';
+
+// Background work logs the failures that this file causes.
+vi.spyOn(console, 'warn').mockImplementation(() => {});
 
 const OLD = 'Plan\nold text';
 
@@ -15,7 +18,10 @@ const OPERATIONS = {
   edit: [(services) => typeAndLeave(services, 'plan', 'Plan\nnew text'), ['Plan\nnew text']],
   rename: [(services) => typeAndLeave(services, 'plan', 'Trip\nnew text'), ['Trip\nnew text']],
   delete: [({ notes }) => notes.remove('plan'), []],
-  move: [({ folder }) => folder.changeLocation({ handle: 'v', name: 'v' }, { bringNotes: true }), [OLD]],
+  move: [
+    ({ folder }) => folder.changeLocation({ handle: 'v', name: 'v' }, { bringNotes: true }),
+    [OLD],
+  ],
 };
 
 const hang = () => new Promise(() => {});
@@ -35,7 +41,8 @@ async function interruptAt(stepNumber, mishap, operate) {
   let steps = 0;
   let step = null;
   let result;
-  phone.around = (met, proceed) => (steps++ === stepNumber ? ((step = met), mishap(phone)) : proceed());
+  phone.around = (met, proceed) =>
+    steps++ === stepNumber ? ((step = met), mishap(phone)) : proceed();
   operate(phone.services).then(
     (value) => (result = value),
     // Only reading the note to open it may throw.
@@ -53,11 +60,16 @@ describe.each(Object.entries(OPERATIONS))('%s', (name, [operate, after]) => {
       const { notes, links } = phone.services;
       const where = `step ${stepNumber}: ${step?.name} ${step?.args[0]}`;
       const listed = await phone.listNotes();
-      const others = await Promise.all(listed.filter(({ id }) => id !== 'linker').map(({ id }) => notes.get(id)));
+      const others = await Promise.all(
+        listed.filter(({ id }) => id !== 'linker').map(({ id }) => notes.get(id)),
+      );
 
       const allowed = result?.ok ? [after] : [after, [OLD]];
       expect(allowed, where).toContainEqual(others.map(({ body }) => body).sort());
-      expect(listed.filter(({ status }) => status !== 'ready'), where).toEqual([]);
+      expect(
+        listed.filter(({ status }) => status !== 'ready'),
+        where,
+      ).toEqual([]);
       const files = phone.outside.paths().filter((path) => !path.startsWith('.trash/'));
       expect(listed.map(({ path }) => path).sort(), where).toEqual(files);
       expect(await notes.search('text', { limit: 9 }), where).toHaveLength(others.length);

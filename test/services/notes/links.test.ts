@@ -12,7 +12,9 @@ describe('links', () => {
     ['Cafe\u0301', 'z.md', 'Café.md'],
     ['x/Plan', 'z.md', undefined],
   ])('resolves %s from %s as Obsidian does', async (target, from, path) => {
-    const phone = await startPhone({ files: { 'a/Plan.md': '1', 'b/c/Plan.md': '2', 'Café.md': '3' } });
+    const phone = await startPhone({
+      files: { 'a/Plan.md': '1', 'b/c/Plan.md': '2', 'Café.md': '3' },
+    });
     expect((await phone.services.links.resolve(target, from))?.path).toBe(path);
   });
 
@@ -22,7 +24,9 @@ describe('links', () => {
     const [from, to] = [await phone.save('From'), await phone.save('Q1>Q2')];
     const odd = await notes.getByPath('Odd #1.md');
     for (const target of [to, to, from, odd, odd]) must(await links.add(from.id, target));
-    expect((await notes.get(from.id)).body).toBe('From\n\n[[Q1 Q2|Q1>Q2]]\n\n[Odd #1](<Odd %231.md>)\n');
+    expect((await notes.get(from.id)).body).toBe(
+      'From\n\n[[Q1 Q2|Q1>Q2]]\n\n[Odd #1](<Odd %231.md>)\n',
+    );
     expect(paths(await links.incoming(to.id))).toEqual(['From.md']);
     expect(paths(await links.outgoing(from.id))).toEqual(['Odd #1.md', 'Q1 Q2.md']);
   });
@@ -44,7 +48,11 @@ describe('links', () => {
   it('shows local pictures and loads no remote one', async () => {
     const { links } = (await startPhone({ files: { 'img/a b.png': 'picture' } })).services;
     expect(await links.resolveImage('a%20b.png', 'x.md')).toMatch(/^blob:/);
-    for (const target of ['https://example.com/a b.png', '//example.com/a b.png', 'media/a/../../x']) {
+    for (const target of [
+      'https://example.com/a b.png',
+      '//example.com/a b.png',
+      'media/a/../../x',
+    ]) {
       expect(await links.resolveImage(target, 'x.md')).toBeNull();
     }
   });

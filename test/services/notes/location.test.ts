@@ -13,7 +13,10 @@ describe('changing the notes folder', () => {
     must(await moveTo(phone, 'v'));
     await phone.restart();
     expect(phone.outside.paths('documents/')).toEqual([]);
-    expect(await phone.services.notes.get(id)).toMatchObject({ path: 'Plan 2.md', status: 'ready' });
+    expect(await phone.services.notes.get(id)).toMatchObject({
+      path: 'Plan 2.md',
+      status: 'ready',
+    });
     expect(await phone.listNotes()).toHaveLength(2);
 
     must(await moveTo(phone, null));

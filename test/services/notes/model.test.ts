@@ -63,7 +63,9 @@ async function play(steps) {
     }
     async function remove() {
       await agree();
-      return must(await phone.services.notes.remove((await phone.services.notes.getByPath(path)).id));
+      return must(
+        await phone.services.notes.remove((await phone.services.notes.getByPath(path)).id),
+      );
     }
 
     const isFree = outside.read(place) === null;
@@ -76,12 +78,16 @@ async function play(steps) {
     };
     const onAFile = {
       edit: async () => (await type(), replace(old, body)),
-      crossedEdit: async () => (await type(() => editOutside(`${body}y`)), replace(old, body, `${body}y`)),
+      crossedEdit: async () => (
+        await type(() => editOutside(`${body}y`)),
+        replace(old, body, `${body}y`)
+      ),
       delete: async () => (await remove(), replace(old)),
       undo: async () => must(await (await remove()).undo()),
       editOutside: async () => (await editOutside(body), replace(old, body)),
       moveOutside: () => isFree && outside.move(path, place),
-      copyOutside: async () => isFree && (await outside.write(place, outside.read(path)), model.push(old)),
+      copyOutside: async () =>
+        isFree && (await outside.write(place, outside.read(path)), model.push(old)),
       deleteOutside: async () => (await outside.remove(path), replace(old)),
       async swapOutside() {
         const [mine, first] = [outside.read(path), files()[0]];
@@ -96,5 +102,8 @@ async function play(steps) {
 
 it('agrees with a model of edits, outside changes and restarts', async () => {
   const steps = fc.array(step, { minLength: 8, maxLength: 30, size: 'max' });
-  await fc.assert(fc.asyncProperty(steps, play), { seed: 2027, numRuns: Number(process.env.MODEL_RUNS ?? 60) });
+  await fc.assert(fc.asyncProperty(steps, play), {
+    seed: 2027,
+    numRuns: Number(process.env.MODEL_RUNS ?? 60),
+  });
 }, 600_000);

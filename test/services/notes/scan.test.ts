@@ -9,7 +9,10 @@ describe('rescanning', () => {
     const files = { 'a.md': 'a', 'sub/b.MD': 'b', '.obsidian/c.md': 'c', 'd.png': 'd' };
     const phone = await startPhone({ files });
     const read = [];
-    phone.around = ({ name, args }, proceed) => (name === 'vault.read' && read.push(args[0]), proceed());
+    phone.around = ({ name, args }, proceed) => (
+      name === 'vault.read' && read.push(args[0]),
+      proceed()
+    );
     await phone.outside.write('a.md', 'changed');
     await phone.returnToApp();
     expect(read).toEqual(['a.md']);
@@ -26,7 +29,11 @@ describe('rescanning', () => {
     await phone.outside.remove('edited.md');
     await phone.outside.write('y/edited.md', 'one and two');
     await phone.returnToApp();
-    expect(await shown(phone)).toEqual(['renamed.md ready', 'x/Moved.md ready', 'y/edited.md ready']);
+    expect(await shown(phone)).toEqual([
+      'renamed.md ready',
+      'x/Moved.md ready',
+      'y/edited.md ready',
+    ]);
     const ids = (notes) => notes.map(({ id }) => id).sort();
     expect(ids(await phone.listNotes())).toEqual(ids(before));
   });
@@ -99,11 +106,18 @@ describe('the index', () => {
     ['deleted', (database) => database.destroy()],
     ['overwritten', (database) => database.damage((bytes) => bytes.fill(7))],
     ['damaged after its header', (database) => database.damage((bytes) => bytes.fill(7, 100))],
-    ['damaged in its second half', (database) => database.damage((bytes) => bytes.fill(7, bytes.length / 2))],
-    ['from a later release', async (database) => (await database.open()).runScript('PRAGMA user_version = 999')],
+    [
+      'damaged in its second half',
+      (database) => database.damage((bytes) => bytes.fill(7, bytes.length / 2)),
+    ],
+    [
+      'from a later release',
+      async (database) => (await database.open()).runScript('PRAGMA user_version = 999'),
+    ],
   ])('comes back from the files when %s', async (_, harm) => {
     const phone = await startPhone();
-    for (let place = 0; place < 60; place++) await phone.save(`N${place}\n[[N0]] ${'word '.repeat(300)}`);
+    for (let place = 0; place < 60; place++)
+      await phone.save(`N${place}\n[[N0]] ${'word '.repeat(300)}`);
     const before = await phone.listNotes();
     phone.kill();
     await harm(phone.host.database);

@@ -61,14 +61,20 @@ describe('search', () => {
   it('needs every word, and filters by kind', async () => {
     expect(await search('gate')).toHaveLength(2);
     expect(await search('gate birthday')).toEqual([]);
-    expect((await search('gate', { kinds: ['fact'] })).map(({ note }) => note.title)).toEqual(['L']);
+    expect((await search('gate', { kinds: ['fact'] })).map(({ note }) => note.title)).toEqual([
+      'L',
+    ]);
     expect(await search('_fact')).toEqual([]);
   });
 
   it('reads nothing typed as syntax', async () => {
-    const pieces = fc.constantFrom(...'" \' * ( ) : ^ - + \\ NEAR OR NOT % _ \ud83e [ $ 🧠 é'.split(' '), ' ');
+    const pieces = fc.constantFrom(
+      ...'" \' * ( ) : ^ - + \\ NEAR OR NOT % _ \ud83e [ $ 🧠 é'.split(' '),
+      ' ',
+    );
     const text = fc.array(pieces).map((parts) => parts.join(''));
-    const findsNothing = async (typed) => expect(await search(`${typed} absent`)).toEqual([]) && true;
+    const findsNothing = async (typed) =>
+      expect(await search(`${typed} absent`)).toEqual([]) && true;
     await fc.assert(fc.asyncProperty(text, findsNothing), { seed: 1 });
   });
 
