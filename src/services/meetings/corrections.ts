@@ -6,7 +6,7 @@ import type {
   TranscriptSegment,
 } from '@/types/meeting';
 import { fail, type Result } from '@/types/result';
-import { oneLine } from './file/words';
+import { oneLine } from '../text/toMarkup';
 import { turnAround } from './turns';
 
 export type ItemList = 'keyPoints' | 'decisions' | 'actions' | 'jottings';

@@ -1,6 +1,7 @@
 import type { MeetingAction, TranscriptSegment } from '@/types/meeting';
+import { plainText } from '../../text/plainText';
 import { elapsed } from '../../text/times';
-import { oneLine, toMarkup, toWords } from './words';
+import { oneLine, toMarkup } from '../../text/toMarkup';
 
 export const BULLET = /^ ?(?:[-*+]|\d+[.)])[ \t]+(?:\[(.)\](?: +|$))?/;
 const TIME = /(?<!\\)`((?:\d+:)?\d+:\d\d)`/;
@@ -22,6 +23,10 @@ export interface LineFormat<Value> {
   print(value: Value, markup: string): string;
 }
 
+/** Few lines hold any markup, and a transcript has thousands. */
+const wordsIn = (markup: string) =>
+  /[\\`*[<_~=]/.test(markup) ? plainText(markup) : markup.trim();
+
 const toMs = (time: string, extra = '0') =>
   time.split(':').reduce((seconds, part) => seconds * 60 + Number(part), 0) * 1000 + Number(extra);
 
@@ -35,8 +40,8 @@ export const segmentFormat: LineFormat<TranscriptSegment> = {
     const startMs = toMs(match[1] ?? '', exact?.[1]);
     const endMs = startMs + Number(exact?.[2] ?? 0);
     const markup = match[3]?.trim() ?? '';
-    const speaker = match[2] ? toWords(match[2]) : '';
-    return { markup, value: { startMs, endMs, speaker, text: toWords(markup) } };
+    const speaker = match[2] ? wordsIn(match[2]) : '';
+    return { markup, value: { startMs, endMs, speaker, text: wordsIn(markup) } };
   },
   print({ startMs, endMs, speaker }, markup) {
     const start = Math.round(startMs);
@@ -55,11 +60,11 @@ function parseItem(line: string, isAction: boolean): Parsed<MeetingAction> | nul
   const rest = line.slice(bullet[0].length).replace(EXACT, '\n').replace(TIME, '\n');
   const markup = oneLine(isAction ? rest.replace(OWNER, '').replace(DUE, '') : rest);
   const value: MeetingAction = {
-    text: toWords(markup),
+    text: wordsIn(markup),
     startMs: time ? toMs(time, exact?.[1]) : null,
   };
   if (isAction) {
-    const [owner, due] = [OWNER, DUE].map((field) => toWords(field.exec(rest)?.[1] ?? ''));
+    const [owner, due] = [OWNER, DUE].map((field) => wordsIn(field.exec(rest)?.[1] ?? ''));
     if (owner) value.owner = owner;
     if (due) value.due = due;
     if (bullet[1]?.toLowerCase() === 'x') value.done = true;

@@ -1,8 +1,8 @@
 import { isEqual } from 'es-toolkit/predicate';
 import type { Meeting, Moment } from '@/types/meeting';
+import { toMarkup } from '../../text/toMarkup';
 import { layoutOf, LISTS, SECTIONS, WRITTEN_LINE } from './layout';
 import type { Entry, ItemOf, Layout, ListName } from './layout';
-import { toMarkup } from './words';
 
 /** Changes by line number, so that making one moves no other. */
 function createPatch({ lines }: Layout) {

@@ -3,11 +3,12 @@ import { omitBy } from 'es-toolkit/object';
 import type { Meeting, MeetingFiles } from '@/types/meeting';
 import type { Note } from '@/types/note';
 import type { Core } from '../../core';
+import { plainText } from '../../text/plainText';
+import { oneLine } from '../../text/toMarkup';
 import { editBody } from './editBody';
 import { readFacts, toFields } from './facts';
 import { writtenMark } from './fingerprint';
 import { layoutOf, WRITTEN_LINE, type Entry } from './layout';
-import { oneLine, toWords } from './words';
 
 export { stageOf } from './facts';
 
@@ -22,8 +23,8 @@ export function createMeetingFiles({ notes, device }: Core): MeetingFiles {
     const textAt = (line: number | null) => lines[line ?? -1] ?? '';
     return {
       ...readFacts(note, device.locale().language),
-      title: toWords(textAt(title).replace(/^#+\s*/, '')) || note.title,
-      summary: summary.map(textAt).map(toWords).filter(Boolean).join('\n'),
+      title: plainText(textAt(title).replace(/^#+\s*/, '')) || note.title,
+      summary: summary.map(textAt).map(plainText).filter(Boolean).join('\n'),
       keyPoints: valuesOf(entries.keyPoints),
       decisions: valuesOf(entries.decisions),
       actions: valuesOf(entries.actions),

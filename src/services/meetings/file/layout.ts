@@ -1,6 +1,6 @@
 import type { Meeting, Moment } from '@/types/meeting';
+import { plainText } from '../../text/plainText';
 import { actionFormat, momentFormat, segmentFormat, type LineFormat, type Parsed } from './bullets';
-import { toWords } from './words';
 
 /** In the order of the file. */
 export const LISTS = [
@@ -64,7 +64,7 @@ function addEntry<Name extends ListName>({ lines, entries }: Layout, name: Name,
   if (lastLine > line) {
     const details = lines
       .slice(line + 1, lastLine + 1)
-      .map(toWords)
+      .map(plainText)
       .join('\n');
     Object.assign(parsed.value, { details } satisfies Partial<Moment>);
   }

@@ -1,7 +1,7 @@
 import type { TextRange } from '@/types/note';
+import { plainText } from '../../text/plainText';
 import { BULLET } from './bullets';
 import { layoutOf, LISTS, type ListName } from './layout';
-import { toWords } from './words';
 
 export { withoutTimeMarks } from './bullets';
 
@@ -27,7 +27,7 @@ export function meetingLines(body: string): MeetingLine[] {
     const raw = layout.lines[line] ?? '';
     const start = starts[line] ?? 0;
     const { startMs = null, speaker = '' } = said;
-    const text = said.text ?? toWords(raw.trim().replace(/^#+ /, '').replace(BULLET, ''));
+    const text = said.text ?? plainText(raw.trim().replace(/^#+ /, '').replace(BULLET, ''));
     if (text) found.push({ start, end: start + raw.length, section, startMs, speaker, text });
   }
 

@@ -1,6 +1,6 @@
 import { maxBy } from 'es-toolkit/array';
 import type { Finding, WindowSummary } from '@/types/intelligence';
-import { oneLine } from '../file/words';
+import { oneLine } from '../../text/toMarkup';
 import { isNumber } from './numbers';
 import {
   isEnglish,

@@ -1,7 +1,7 @@
 import { partition, sortBy } from 'es-toolkit/array';
 import type { Meeting, MeetingAction } from '@/types/meeting';
+import { oneLine } from '../../text/toMarkup';
 import { isMarkOf, markPrefix, writtenMark } from '../file/fingerprint';
-import { oneLine } from '../file/words';
 
 const WRITTEN_LISTS = ['keyPoints', 'decisions', 'actions', 'gaps'] as const;
 
