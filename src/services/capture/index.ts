@@ -1,8 +1,15 @@
 import type { Core } from '../core';
 import type { Listen } from '../listen';
+import { createReadingJob, NOTHING_TO_READ } from './reading/job';
+import { createScreenshots } from './screenshots';
+import { createShares } from './shares';
 
-export type Capture = ReturnType<typeof createCapture>;
-
-export function createCapture(_core: Core, _uses: { listen: Listen }) {
-  return {};
+export function createCapture(core: Core, { listen }: { listen: Listen }) {
+  core.queue.register(createReadingJob(core, listen));
+  return {
+    screenshots: createScreenshots(core),
+    shares: createShares(core, listen),
+    /** Accepts a note whose reading failed as it is. */
+    leaveUnread: (id: string) => core.notes.update(id, () => ({ fields: NOTHING_TO_READ })),
+  };
 }
