@@ -1,4 +1,0 @@
-import type { StandInDevice } from '../standins';
-
-/** What a browser does better than the plain stand-in. */
-export const captureInBrowser = (_device: StandInDevice): Partial<StandInDevice> => ({});
