@@ -8,6 +8,7 @@ const STORED_ACTIONS = ['remember', 'remind', 'logPayment', 'done', 'snooze'];
 
 export interface SentRequest {
   action: string;
+  answers?: string[];
   [field: string]: unknown;
 }
 
