@@ -6,7 +6,10 @@ import { confined, openOwnFolder } from '../../modules/vault';
 const NEARLY_FULL_BYTES = 16 * 1024 ** 2;
 
 const folder = openOwnFolder('files');
-const uriOf = (path: string) => Paths.join(folder.uri, confined(path));
+
+// The library's own join leaves brackets as they are, and Android then rejects the address.
+const uriOf = (path: string) =>
+  [folder.uri.replace(/\/$/, ''), ...confined(path).split('/').map(encodeURIComponent)].join('/');
 
 function withHandle<Value>(file: File, mode: FileMode, work: (handle: FileHandle) => Value) {
   const handle = file.open(mode);
