@@ -55,7 +55,7 @@ test('a name goes on the whole turn, or everywhere that the old one stood', asyn
     'Mya: I will book the room.',
     'Mya: Thanks.',
   ]);
-  const sameBreath = { ...opening, startMs: 5100, endMs: 6000, text: 'Shall we start?' };
+  const sameBreath = { ...opening, startMs: 5000, endMs: 6000, text: 'Shall we start?' };
   await write([opening, sameBreath, reply, closing]);
 
   must(await meetings.correctLine(id, sameBreath, { ...sameBreath, speaker: 'Tom' }));

@@ -131,7 +131,7 @@ test('edits made in another app show here and outlive an update, byte for byte',
         text: 'Draft the email ✅ 2027-03-11',
         done: true,
         due: 'by Friday',
-        details: '- sent to legal',
+        details: 'sent to legal',
       },
     ],
   });

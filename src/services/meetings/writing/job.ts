@@ -5,9 +5,11 @@ import { fail } from '@/types/result';
 import type { Core } from '../../core';
 import { readFacts, stageOf } from '../file/facts';
 import { makeCall } from './calls';
-import { withFreshNotes, type WrittenNotes } from './keepEdits';
+import { hasNotes, withFreshNotes } from './keepEdits';
 import { nextCallOrNotes, nextEarlyCall, type Call } from './plan';
 import { openWorksheet } from './worksheet';
+
+export const WRITING_LABEL = 'Writing notes…';
 
 const NOTHING_WRITTEN = fail(
   'refused',
@@ -17,14 +19,11 @@ const NOTHING_WRITTEN = fail(
 const awaitsNotes = (stage: Meeting['stage'] | null) =>
   stage === 'writing' || stage === 'needsModel';
 
-export const hasNotes = ({ summary, keyPoints, decisions, actions }: WrittenNotes) =>
-  [summary, keyPoints, decisions, actions].some(({ length }) => length > 0);
-
 function progressOf(call: Call): JobProgress {
-  if (call.kind === 'condense') return { label: 'Writing notes… summing up', fraction: 0.95 };
+  if (call.kind === 'condense') return { label: `${WRITING_LABEL} summing up`, fraction: 0.95 };
   const { part, parts } = call;
   const place = parts > 1 ? ` part ${part} of ${parts}` : '';
-  return { label: `Writing notes…${place}`, fraction: (0.9 * (part - 0.5)) / parts };
+  return { label: WRITING_LABEL + place, fraction: (0.9 * (part - 0.5)) / parts };
 }
 
 /** Each run makes one call to the model and saves its reply, so a kill costs that call at most. */

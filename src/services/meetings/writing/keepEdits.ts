@@ -9,6 +9,9 @@ type WrittenList = (typeof WRITTEN_LISTS)[number];
 
 export type WrittenNotes = Pick<Meeting, 'title' | 'summary' | WrittenList>;
 
+export const hasNotes = ({ summary, keyPoints, decisions, actions }: WrittenNotes) =>
+  [summary, keyPoints, decisions, actions].some(({ length }) => length > 0);
+
 function renewList(list: WrittenList, meeting: Meeting, fresh: MeetingAction[]) {
   const markOf = ({ text, owner, due, startMs }: MeetingAction) =>
     writtenMark(list, [text, owner, due].join('\n'), startMs);

@@ -1,0 +1,29 @@
+import { useMemo } from 'react';
+import { addedByUser } from '@/services/meetings/file/places';
+import { AppText } from '../common/AppText';
+import { SectionLabel } from '../common/SectionLabel';
+import { Aside } from './Aside';
+import { ItemList } from './ItemList';
+import type { PlayingProps } from './parts';
+
+/** What stands under the summary whether or not notes were written: gaps and the user's own words. */
+export function OwnNotes(shared: PlayingProps) {
+  const { note, meeting } = shared;
+  const added = useMemo(() => addedByUser(note.body), [note.body]);
+  return (
+    <>
+      {meeting.gaps.length > 0 && <SectionLabel>Gaps</SectionLabel>}
+      {meeting.gaps.map((gap, place) => (
+        <Aside key={place} type="gaps" {...gap} />
+      ))}
+      {meeting.jottings.length > 0 && <SectionLabel>My jottings</SectionLabel>}
+      <ItemList {...shared} list="jottings" />
+      {!!added && (
+        <>
+          <SectionLabel>Also in this note</SectionLabel>
+          <AppText>{added}</AppText>
+        </>
+      )}
+    </>
+  );
+}
