@@ -21,6 +21,8 @@ export interface Answer {
   outcome: 'answered' | 'nothing' | 'keywords';
   /** The question, after those that it follows up. */
   thread: string[];
+  /** Set when the statements are a list: "Decided in “Pricing review”:". */
+  heading: string | null;
   /** Empty unless it was answered. */
   statements: Statement[];
   /** What the statements cite, or the keyword results. */
@@ -31,6 +33,8 @@ export interface Answer {
   notice: { title: string; message: string } | null;
   /** What retrieval returned, best first. */
   retrieved: NoteSummary[];
+  /** How many notes were still being read when it was asked. */
+  unread: number;
 }
 
 export interface Reply {
@@ -53,6 +57,8 @@ export interface Reply {
 export interface SayOptions {
   /** The id for a note that this saves, so that a request delivered twice makes one. */
   noteId?: string;
+  /** When the words were said, for a request that was stored and is carried out later. */
+  saidAt?: number;
   /** After this long, the best passage is quoted in place of the model's answer. */
   patienceMs?: number;
   /** The reply before this one, in a conversation. */
@@ -85,11 +91,16 @@ export interface Exchange {
   isUndone: boolean;
 }
 
+export interface SendOptions extends Pick<SayOptions, 'aboutNoteId'> {
+  /** `say` by default. */
+  as?: keyof Assistant;
+}
+
 /** Held in memory only. */
 export interface Conversation {
   state: Watchable<{ exchanges: Exchange[] }>;
   /** Stops a question that is still under way. */
-  send(text: string, options?: Pick<SayOptions, 'aboutNoteId'>): Promise<Reply>;
+  send(text: string, options?: SendOptions): Promise<Reply>;
   stop(): void;
   undo(exchange: Exchange): Promise<Result<unknown>>;
   clear(): void;

@@ -4,7 +4,7 @@ import { succeed } from '@/types/result';
 
 const KEPT_EXCHANGES = 50;
 
-export function createConversation(say: Assistant['say']): Conversation {
+export function createConversation(assistant: Assistant): Conversation {
   const state = createStore(() => ({ exchanges: [] as Exchange[] }));
   let underWay: AbortController | null = null;
   let lastId = 0;
@@ -19,7 +19,7 @@ export function createConversation(say: Assistant['say']): Conversation {
     state,
     stop,
 
-    async send(said, options) {
+    async send(said, { as = 'say', aboutNoteId } = {}) {
       stop();
       const { signal } = (underWay = new AbortController());
       const id = ++lastId;
@@ -27,8 +27,8 @@ export function createConversation(say: Assistant['say']): Conversation {
       state.setState({
         exchanges: [...earlier, { id, said, reading: [], reply: null, isUndone: false }],
       });
-      const reply = await say(said, {
-        ...options,
+      const reply = await assistant[as](said, {
+        aboutNoteId,
         signal,
         previous: earlier.at(-1)?.reply ?? undefined,
         onReading: (reading) => change(id, { reading }),

@@ -20,6 +20,7 @@ export const ENGLISH: Phrasebook = {
   requests: list('can you, could you, will you, would you'),
   connectives: list('that, this:, the following:'),
   questionWords: list('what, when, where, who, whom, whose, which, why, how, whether'),
+  questionOpeners: list('do you, do i, do we, did, does, is, are, was, were, have i, tell me'),
   reminiscing: list('if, that time, the time we, the time i, the time when, anything'),
   sentenceOpeners: list(
     'the, a, an, my, our, your, his, her, their, i, we, he, she, they, it, there',

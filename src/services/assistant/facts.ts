@@ -1,4 +1,4 @@
-import type { Reply } from '@/types/assistant';
+import type { Reply, SayOptions } from '@/types/assistant';
 import type { Note } from '@/types/note';
 import type { Core } from '../core';
 import { createSerial } from '../serial';
@@ -26,14 +26,14 @@ export function createFactKeeper({ notes, device }: Core) {
     return null;
   }
 
-  return (fact: string, id?: string) =>
+  return (fact: string, { noteId: id, saidAt: createdAt = device.clock.now() }: SayOptions) =>
     inTurn(async (): Promise<Reply> => {
       const repeat = await findRepeat(fact);
       // Said again, it is true as of now, and leads whatever was said in between.
-      const fields = { createdAt: new Date(device.clock.now()).toISOString() };
+      const fields = { createdAt: new Date(createdAt).toISOString() };
       const saved = await (repeat
         ? notes.update(repeat.id, () => ({ body: fact, fields }))
-        : notes.create({ id, kind: 'fact', body: fact }));
+        : notes.create({ id, kind: 'fact', body: fact, createdAt }));
       if (!saved.ok) return refusal('remember', saved);
       const note = saved.value;
       return {

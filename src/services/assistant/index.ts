@@ -18,12 +18,16 @@ const TOO_LONG = fail(
   'That is over 2,000 characters. Shorten it, or save it as a note instead.',
 );
 const CANCELLED = fail('cancelled', 'All right. Nothing was saved.');
+const LISTEN_WORDS = {
+  startListening: 'Listening now.',
+  stopListening: 'Stopped listening. The recording is saved.',
+};
 
 type Handler = (text: string, options: SayOptions) => Promise<Reply>;
 
 export function createAssistant(
   core: Core,
-  { ask, commands }: { ask: Ask; listen: Listen; commands: Command[] },
+  { ask, listen, commands }: { ask: Ask; listen: Listen; commands: Command[] },
 ): Assistant & { conversation: Conversation } {
   const readRequest = createRequestReader(ENGLISH);
   const keepFact = createFactKeeper(core);
@@ -60,10 +64,10 @@ export function createAssistant(
     if (!request.fact)
       return { did: 'remember', text: 'What should I remember?', resume: remember };
     const reply = await tryCommands(text, options);
-    return reply?.did === 'remind' ? reply : keepFact(request.fact, options.noteId);
+    return reply?.did === 'remind' ? reply : keepFact(request.fact, options);
   });
 
-  const say = guarded('ask', async (text, options) => {
+  const route = guarded('ask', async (text, options) => {
     const request = readRequest(text);
     const { previous } = options;
     if (previous?.resume && request.action === 'cancel') return refusal(previous.did, CANCELLED);
@@ -80,7 +84,18 @@ export function createAssistant(
     return question(text, options);
   });
 
-  const conversation = createConversation(say);
+  /** Listen judges the subscription itself, since a recording can always be stopped. */
+  const say: Assistant['say'] = async (text, options) => {
+    const { action } = readRequest(text.slice(0, MAX_LENGTH).trim());
+    if (action !== 'startListening' && action !== 'stopListening') return route(text, options);
+    const done = await (action === 'startListening' ? listen.start() : listen.stop());
+    if (!done.ok) return refusal('listen', done);
+    const note = action === 'stopListening' && (await core.notes.get(done.value.meetingId));
+    return { did: 'listen', text: LISTEN_WORDS[action], note: note || undefined };
+  };
+
+  const assistant = { say, remember, ask: guarded('ask', question) };
+  const conversation = createConversation(assistant);
   core.wipeSteps.push(async () => conversation.clear());
-  return { say, remember, ask: guarded('ask', question), conversation };
+  return { ...assistant, conversation };
 }

@@ -12,6 +12,8 @@ export interface Phrasebook {
   /** What stands between "remember" and the fact. */
   connectives: string[];
   questionWords: string[];
+  /** Other ways for a question to start. */
+  questionOpeners: string[];
   /** Besides question words, what turns "remember…" into a question. */
   reminiscing: string[];
   /** First words that are safe to give a capital. Any other might be a password. */
@@ -42,8 +44,8 @@ export function createRequestReader(book: Phrasebook): (text: string) => Request
   const remember = opening(`${anyOf(commands.remember)}${gap}`);
   const connective = opening(`${anyOf(book.connectives)}(?!['’])${gap}`);
   const endsInConnective = new RegExp(`(?:${anyOf(book.connectives)}|:)${gap}$`, 'iu');
-  const questionWord = opening(anyOf(book.questionWords));
-  const reminiscing = opening(anyOf(book.reminiscing));
+  const asking = opening(anyOf([...book.questionWords, ...book.questionOpeners]));
+  const reminiscing = opening(anyOf([...book.questionWords, ...book.reminiscing]));
   const sentenceOpener = opening(`${anyOf(book.sentenceOpeners)}[\\s'’]`);
   const whole = (phrases: string[]) =>
     opening(`${anyOf(phrases)}(?:${PAUSE}+${anyOf(book.recorded)})*${PAUSE}*$`);
@@ -57,7 +59,7 @@ export function createRequestReader(book: Phrasebook): (text: string) => Request
     const command = remember.exec(words)?.[0];
     if (command === undefined) {
       const action = wholePhrases.find(([, pattern]) => pattern.test(words))?.[0];
-      return { action: action ?? (isAsked || questionWord.test(words) ? 'question' : 'other') };
+      return { action: action ?? (isAsked || asking.test(words) ? 'question' : 'other') };
     }
     const rest = words.slice(command.length);
     const isIntroduced = endsInConnective.test(command);
@@ -66,8 +68,7 @@ export function createRequestReader(book: Phrasebook): (text: string) => Request
     return {
       action: 'remember',
       fact: sentenceOpener.test(fact) ? fact.charAt(0).toUpperCase() + fact.slice(1) : fact,
-      soundsLikeQuestion:
-        !!fact && !isIntroduced && (isAsked || questionWord.test(rest) || reminiscing.test(rest)),
+      soundsLikeQuestion: !!fact && !isIntroduced && (isAsked || reminiscing.test(rest)),
     };
   };
 }

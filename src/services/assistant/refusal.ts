@@ -7,3 +7,7 @@ export const refusal = (did: Reply['did'], failure: Failure): Reply => ({
   text: failure.message,
   failure,
 });
+
+/** Whether something went wrong, rather than being called off by the user. */
+export const wentWrong = ({ failure }: Reply) =>
+  !!failure && failure.reason !== 'stopped' && failure.reason !== 'cancelled';

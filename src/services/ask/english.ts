@@ -1,0 +1,90 @@
+import type { NoteKind } from '@/types/note';
+import type { MeetingSection } from '../meetings/file/places';
+
+const words = (text: string) => text.split(/\s+/);
+
+/** Chinese is searched a character at a time, so its commonest ones must go too. */
+export const STOP_WORDS = new Set(
+  words(`a about above after again against all also am an and any are as at be because been before
+    being below between both but by can could d did didn do does doesn doing don down during each few
+    for from further had has have having he her here hers herself him himself his how i if in into is
+    isn it its itself just ll m many me might more most much must my myself no nor not now of off on
+    once only or other our ours out over please re s same shall she should so some such t than that
+    the their theirs them themselves then there these they this those through to too under until up
+    us ve very was we were what whats when where wheres which while who whom whose why will with
+    would you your yours 的 了 是 吗 呢 什 么 怎 我 你 在 哪 谁 何 如 这 那 些`),
+);
+
+/** Words that shape a question and seldom stand in its answer. */
+export const LIGHT_WORDS = words(`kind type sort name call thing example happen mention say tell
+  like likely use get make go take put long often way recently current currently know remember
+  remind describe according`);
+
+/** Other languages' question words. A library that lacks them may still hold the answer. */
+export const FOREIGN_STOP_WORDS = new Set(
+  words(`wer wie wo wann warum welche welcher welches ist sind hat habe ich wir mein meine meinen der
+    die das den dem ein eine von fur qui que quoi quel quelle ou quand comment pourquoi combien est ce
+    sont je ai mon ma mes le la les un une de du des cual quien donde cuando como cuanto es esta mi
+    mis el los las del por para qual quem onde quando meu minha chi che cosa dove quale mio mia il`),
+);
+
+/** Forms that stemming does not join. The first of each stands for the rest. */
+export const WORD_FAMILIES = `become became, begin began begun, break broke broken, bring brought,
+  build built, buy bought, catch caught, choose chose chosen, come came, draw drew drawn,
+  drink drank drunk, drive drove driven, eat ate eaten, fall fell fallen, feel felt, fight fought,
+  find found, fly flew flown flies, forget forgot forgotten, get got gotten, give gave given,
+  go went gone goes, grow grew grown, hear heard, hide hid hidden, hold held, keep kept,
+  know knew known, lead led, learn learnt, leave left, lend lent, lose lost, make made, mean meant,
+  meet met, pay paid, ride rode ridden, rise rose risen, run ran, say said, see saw seen, sell sold,
+  send sent, shoot shot, sing sang sung, sit sat, sleep slept, speak spoke spoken, spend spent,
+  stand stood, steal stole stolen, swim swam, take took taken, teach taught, tell told,
+  think thought, throw threw thrown, wear wore worn, win won, write wrote written, child children,
+  man men, woman women, person people, die died dying, try tried, decide decision, own owner`
+  .split(/,\s*/)
+  .map(words);
+
+export const WHEN_QUESTION = /^\W*(?:and )?(?:when|(?:what|which) (?:year|date|day|time))\b/i;
+export const TIME_WORD =
+  /^(?:yesterday|today|tomorrow|tonight|ago|last|next|weeks?|weekend|months?|years?|\w{3,}day|\d{4})$/;
+
+/** Words about the notes themselves, rather than what they say. */
+export const NOTING =
+  /\b(?:(?:i|we)(?:['’]ve)? (?:noted?|saved?|(?:write|wrote|written|jot|jotted) down|recorded?|record|captured?)|notes?(?: did i (?:take|make|write))?|(?<=what did i )write)\b/gi;
+export const FILLER =
+  /\b(?:(?:show|tell|give|read|remind) me|^list|(?:do you )?remember|anything|everything|made|says?|said)\b/gi;
+
+export const KIND_PHRASES: [RegExp, NoteKind[]][] = [
+  [
+    /\b(?:meetings?|lectures?|recordings?|(?<=the |s |last |latest )(?:call|class))\b/gi,
+    ['meeting'],
+  ],
+  [/\bscreenshots?(?: did i take)?\b/gi, ['screenshot']],
+  [
+    /\b(?:saved (?:items?|links?|posts?|videos?|articles?)|(?:links|posts|videos|articles)(?= did i save))\b/gi,
+    ['saved'],
+  ],
+  [/\breminders?(?: did i set)?\b/gi, ['reminder', 'event']],
+  [/\b(?:purchases?|payments)\b/gi, ['purchase']],
+  [/\b(?:facts|(?:ask|asked|tell|told) you to remember)\b/gi, ['fact']],
+];
+
+export const SECTION_PHRASES: [RegExp, MeetingSection][] = [
+  [/\b(?:decided?|decisions?|agreed?)\b/gi, 'decisions'],
+  [/\b(?:action (?:items?|points?)|actions|next steps)\b/gi, 'actions'],
+  [/\b(?:(?:key|main) points|takeaways)\b/gi, 'keyPoints'],
+  [
+    /\b(?:summar(?:y|i[sz]e)|recap|discuss(?:ed)?|talk(?:ed)? about|happened|about(?=\W*$))\b/gi,
+    'summary',
+  ],
+];
+
+export const LATEST =
+  /\b(?:last|latest|most recent|newest)\b(?= (?:meeting|lecture|recording|call|class|screenshot|note|purchase|reminder|saved)\b)/gi;
+export const ABOUT_EARLIER =
+  /\b(?:old|older|previous|previously|earlier|first|original|originally|before|used to)\b/i;
+/** These want one particular, which a list of notes does not give. */
+export const ASKS_FOR_DETAIL = /\b(?:when|where|who|whose|why|how(?! many| about)|what time)\b/i;
+
+export const CONTINUES = /^\W*(?:and|also|but|then|what about|how about)\b/i;
+export const REFERS_BACK =
+  /\b(?:it|its|he|she|they|him|her|his|them|their|those|else)\b|\b(?:that|this|there|then)(?: one)?\W*$|\b(?:is|was|does|did|will|of|for|in|at|about) that\b/i;

@@ -1,0 +1,81 @@
+import type { Note, TextRange } from '@/types/note';
+import type { Indexer } from '@/types/queue';
+import { LIST, list } from '../index/lists';
+import { nameOf } from '../markdown/paths';
+import { withoutTimeMarks } from '../meetings/file/places';
+import { propertiesOf } from '../notes/properties';
+import { indexedWords } from '../notes/search';
+import { cutAtBreaks } from '../text/cut';
+
+/** In characters: about 60 words, which is one thought, and few enough for one vector to hold. */
+const SHORTEST_PASSAGE = 200;
+const LONGEST_PASSAGE = 440;
+/** Enough places for the passages of a 5 MB note. */
+export const PLACE_BITS = 15;
+const LINK_ADDRESS = /\]\([^)\s]*\)/g;
+
+export const keyOf = (passageId: number) => Math.floor(passageId / 2 ** PLACE_BITS);
+
+/** A stretch of a note's body. Front matter is not in the body, so its range ends at or below 0. */
+export interface Passage extends TextRange {
+  id: number;
+  markdown: string;
+}
+
+/** A note's telling front matter as lines, which are taken to stand just before its body. */
+export const propertyLines = (note: Note) =>
+  propertiesOf(note)
+    .map(([key, text]) => `${key}: ${text}\n`)
+    .join('');
+
+export function passagesOf(note: Note): Passage[] {
+  const cut = (text: string, offset: number) =>
+    cutAtBreaks(text, SHORTEST_PASSAGE, LONGEST_PASSAGE).map(({ start, end }) => ({
+      start: start + offset,
+      end: end + offset,
+      markdown: text.slice(start, end),
+    }));
+  const properties = propertyLines(note);
+  // An empty file still has a title to be found by.
+  return [...cut(note.body || ' ', 0), ...cut(properties, -properties.length)]
+    .slice(0, 2 ** PLACE_BITS)
+    .map(({ start, end, markdown }, place) => ({
+      id: note.key * 2 ** PLACE_BITS + place,
+      start,
+      end,
+      markdown: note.kind === 'meeting' ? withoutTimeMarks(markdown) : markdown,
+    }));
+}
+
+function rowsOf(note: Note) {
+  const name = nameOf(note.path);
+  const title = indexedWords(
+    note.ours || name === note.title ? note.title : `${note.title} ${name}`,
+  );
+  return passagesOf(note).map(({ id, start, end, markdown }) => {
+    const words = markdown.includes('](') ? markdown.replace(LINK_ADDRESS, ']') : markdown;
+    return [id, title, indexedWords(words), start, end];
+  });
+}
+
+export const passageIndexer: Indexer = {
+  async add(sql, notes) {
+    // One statement for all rows, as each call crosses to native code. FTS5 wants rising rowids.
+    await sql.query(
+      `INSERT INTO passages (rowid, title, words, start, finish)
+       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
+      [JSON.stringify([...notes].sort((a, b) => a.key - b.key).flatMap(rowsOf))],
+    );
+  },
+  async remove(sql, keys) {
+    await sql.query(
+      `DELETE FROM passages WHERE rowid IN (
+         SELECT passages.rowid FROM json_each(?) CROSS JOIN passages
+         WHERE passages.rowid >= value << ${PLACE_BITS} AND passages.rowid < (value + 1) << ${PLACE_BITS})`,
+      [list(keys)],
+    );
+    await sql.query(`UPDATE vectors SET passage = NULL WHERE key IN ${LIST} AND passage NOT NULL`, [
+      list(keys),
+    ]);
+  },
+};

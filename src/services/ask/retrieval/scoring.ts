@@ -1,0 +1,131 @@
+import { FOLDED_LETTERS } from '../../text/fold';
+import { STOP_WORDS, TIME_WORD } from '../english';
+import { stemOf } from '../words';
+import { KIN_LENGTH, type Candidate, type WeighedTerm } from './keywords';
+
+const WORD_OR_FULL_STOP = new RegExp(`[${FOLDED_LETTERS}]+|[.!?](?!\\S)|\\n`, 'g');
+const USUAL_PASSAGE_LENGTH = 350;
+/** BM25's k1: a repeat says little within a passage, and more across a note. */
+const PASSAGE_SATURATION = 0.6;
+const NOTE_SATURATION = 1.2;
+/** BM25's b. */
+const LENGTH_DISCOUNT = 0.5;
+/** Each against a passage's own BM25. */
+const WEIGHTS = { note: 0.6, pair: 0.3, sentence: 0.3, dated: 0.5, kin: 0.2, neighbour: 0.15 };
+
+/** What a word is to a question: the place of its term, or one of these. */
+const [OTHER, STOP, FULL_STOP, TIME, FIRST_KIN] = [-1, -2, -3, -4, -5];
+
+export interface ScoredPassage extends Candidate {
+  score: number;
+  /** The share of the question's need that it and its title meet. */
+  coverage: number;
+  /** The same of its best sentence. */
+  sentenceCoverage: number;
+}
+
+/** Scores by BM25 of passage and note, and by the question's words standing together. */
+export function createScorer(terms: WeighedTerm[], passagesANote: number, asksWhen: boolean) {
+  const roles = new Map<string, number>([...'.!?\n'].map((mark) => [mark, FULL_STOP]));
+  const places = new Map(terms.map(({ stem }, place) => [stem, place]));
+  // Stemming is slow, and leaves a word's opening alone.
+  const openings = new Set(terms.flatMap(({ forms }) => forms.map((form) => form.slice(0, 2))));
+  const kin = terms.map(({ stem }) => (stem.length < KIN_LENGTH ? '' : stem.slice(0, KIN_LENGTH)));
+
+  function findRole(word: string): number {
+    const mayMatch = openings.has(word.slice(0, 2));
+    const place = mayMatch ? places.get(stemOf(word)) : undefined;
+    if (place !== undefined) return place;
+    if (STOP_WORDS.has(word)) return STOP;
+    const kinPlace = mayMatch ? kin.indexOf(word.slice(0, KIN_LENGTH)) : -1;
+    if (kinPlace >= 0) return FIRST_KIN - kinPlace;
+    return asksWhen && TIME_WORD.test(word) ? TIME : OTHER;
+  }
+
+  /** Sums over the terms whose bits are set. */
+  function total(bits: number, measure: 'worth' | 'need'): number {
+    let sum = 0;
+    for (let place = 0; bits >> place; place++) {
+      if ((bits >> place) & 1) sum += terms[place]?.[measure] ?? 0;
+    }
+    return sum;
+  }
+
+  function read(folded: string) {
+    const counts = terms.map(() => 0);
+    const sentences: { bits: number; isDated: boolean }[] = [];
+    let [all, pairs, bits, last, isDated] = [0, 0, 0, OTHER, false];
+    for (const word of `${folded}\n`.match(WORD_OR_FULL_STOP) ?? []) {
+      let role = roles.get(word);
+      if (role === undefined) roles.set(word, (role = findRole(word)));
+      if (role === STOP) continue;
+      if (role >= 0) {
+        (counts[role] as number)++;
+        bits |= 1 << role;
+        if (last >= 0 && role === last + 1) pairs |= 1 << last;
+      } else if (role === FULL_STOP) {
+        if (bits) sentences.push({ bits, isDated });
+        all |= bits;
+        bits = 0;
+        isDated = false;
+      } else if (role === TIME) isDated = true;
+      else if (role !== OTHER) (counts[FIRST_KIN - role] as number) += WEIGHTS.kin;
+      last = role;
+    }
+    return { counts, sentences, all, pairs };
+  }
+
+  function bm25(countOf: (place: number) => number, relativeLength: number, saturation: number) {
+    const damping = saturation * (1 - LENGTH_DISCOUNT + LENGTH_DISCOUNT * relativeLength);
+    return terms.reduce((sum, { worth }, place) => {
+      const count = countOf(place);
+      return sum + (worth * count * (saturation + 1)) / (count + damping);
+    }, 0);
+  }
+
+  const pairWorth = (pairs: number) =>
+    terms.reduce(
+      (sum, { worth }, place) =>
+        (pairs >> place) & 1 ? sum + Math.min(worth, terms[place + 1]?.worth ?? 0) : sum,
+      0,
+    );
+  /** So that a passage which holds each word once scores about 1. */
+  const scale = total(2 ** terms.length - 1, 'worth') * (1 + WEIGHTS.note + WEIGHTS.sentence) || 1;
+
+  /** Takes the candidates of one note. */
+  return (candidates: Candidate[]) => {
+    const title = read(candidates[0]?.title ?? '');
+    const readings = new Map(candidates.map(({ id, words }) => [id, read(words)]));
+    const countIn = (id: number, place: number) => readings.get(id)?.counts[place] ?? 0;
+    const noteScore = bm25(
+      (place) =>
+        candidates.reduce((sum, { id }) => sum + countIn(id, place), title.counts[place] ?? 0),
+      (candidates[0]?.size ?? 0) / (passagesANote * USUAL_PASSAGE_LENGTH),
+      NOTE_SATURATION,
+    );
+    let inNote = title.all;
+    const passages = candidates.map((candidate): ScoredPassage => {
+      const { id, words } = candidate;
+      const { sentences = [], all = 0, pairs = 0 } = readings.get(id) ?? {};
+      inNote |= all;
+      const own = bm25(
+        (place) =>
+          countIn(id, place) +
+          (title.counts[place] ?? 0) +
+          WEIGHTS.neighbour * (countIn(id - 1, place) + countIn(id + 1, place)),
+        words.length / USUAL_PASSAGE_LENGTH,
+        PASSAGE_SATURATION,
+      );
+      let [together, sentenceCoverage] = [0, 0];
+      for (const { bits, isDated } of sentences) {
+        const weight = WEIGHTS.sentence + (isDated ? WEIGHTS.dated : 0);
+        together = Math.max(together, weight * total(bits, 'worth'));
+        sentenceCoverage = Math.max(sentenceCoverage, total(bits, 'need'));
+      }
+      const score = own + together + WEIGHTS.pair * pairWorth(pairs) + WEIGHTS.note * noteScore;
+      const coverage = total(all | title.all, 'need');
+      return { ...candidate, score: score / scale, coverage, sentenceCoverage };
+    });
+    return { passages, coverage: total(inNote, 'need'), titleCoverage: total(title.all, 'need') };
+  };
+}

@@ -1,0 +1,64 @@
+import type { Embedding } from '@/types/intelligence';
+import type { Index } from '@/types/queue';
+import { LIST, list } from '../../index/lists';
+import { PLACE_BITS } from '../passages';
+import { cosine, distances, toSketch } from './encoding';
+
+/** Sketches a query. The screen draws while the next are read, and none stays in memory. */
+const PAGE = 4096;
+const SHORTLIST = 96;
+const SAMPLE = 40;
+
+export interface Similarities {
+  /** Cosines by passage id: of the nearest passages, and of those that were asked for. */
+  byPassage: Map<number, number>;
+  /** Cosines of passages taken evenly from the library: what chance alone gives. */
+  sample: number[];
+}
+
+async function scanSketches(index: Index, { model, vector }: Embedding, keys: number[] | null) {
+  const sketch = toSketch(vector);
+  const scope = keys ? `AND passage >> ${PLACE_BITS} IN ${LIST}` : '';
+  let nearest: { id: number; distance: number }[] = [];
+  const spread: number[] = [];
+  for (let after: number | undefined = -1; after !== undefined;) {
+    const [page] = await index.query<{ ids: string; sketches: Uint8Array | null }>(
+      `SELECT json_group_array(passage) AS ids, CAST(group_concat(sketch, '') AS BLOB) AS sketches
+       FROM (SELECT passage, sketch FROM vectors INDEXED BY sketches
+             WHERE model = ? AND passage > ? ${scope} ORDER BY passage LIMIT ${PAGE})`,
+      keys ? [model, after, list(keys)] : [model, after],
+    );
+    if (!page?.sketches) break;
+    const ids = JSON.parse(page.ids) as number[];
+    const found = distances(sketch, page.sketches);
+    const bound = nearest[SHORTLIST - 1]?.distance ?? found.slice().sort()[SHORTLIST] ?? Infinity;
+    for (let row = 0; row < ids.length; row++) {
+      const distance = found[row] as number;
+      if (distance <= bound) nearest.push({ id: ids[row] as number, distance });
+    }
+    nearest = nearest.sort((a, b) => a.distance - b.distance || b.id - a.id).slice(0, SHORTLIST);
+    spread.push(...takeEvenly(ids));
+    after = ids[PAGE - 1];
+  }
+  return { nearest: nearest.map(({ id }) => id), sample: takeEvenly(spread) };
+}
+
+function takeEvenly(ids: number[]): number[] {
+  const length = Math.min(SAMPLE, ids.length);
+  return Array.from({ length }, (_, at) => ids[Math.floor((at * ids.length) / length)] as number);
+}
+
+/** Sketches choose a shortlist, and only its vectors are read. `keys` confines it to some notes. */
+export async function findNearest(
+  index: Index,
+  question: Embedding,
+  { also, keys }: { also: number[]; keys: number[] | null },
+): Promise<Similarities> {
+  const { nearest, sample } = await scanSketches(index, question, keys);
+  const rows = await index.query<{ passage: number; vector: Uint8Array }>(
+    `SELECT passage, vector FROM vectors WHERE model = ? AND passage IN ${LIST}`,
+    [question.model, list([...nearest, ...sample, ...also])],
+  );
+  const byPassage = new Map(rows.map((row) => [row.passage, cosine(question.vector, row.vector)]));
+  return { byPassage, sample: sample.flatMap((id) => byPassage.get(id) ?? []) };
+}
