@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type PressableProps } from 'react-native';
 import { useStore } from 'zustand';
 import { colors } from '@/constants/colors';
 import { KIND_LOOKS } from '@/constants/looks';
@@ -12,7 +12,9 @@ import { Card } from '../common/Card';
 import { Marked } from '../common/Marked';
 import { NoteTile } from './NoteTile';
 
-interface Props {
+type OtherActions = 'onLongPress' | 'accessibilityActions' | 'onAccessibilityAction';
+
+interface Props extends Pick<PressableProps, OtherActions> {
   note: NoteSummary;
   /** A search hit's title and snippet, with the match marked. */
   title?: MarkedText;
@@ -42,10 +44,10 @@ function SecondLine({ note, snippet }: Pick<Props, 'note' | 'snippet'>) {
   );
 }
 
-export function NoteRow({ note, title, snippet, onPress = openNote }: Props) {
+export function NoteRow({ note, title, snippet, onPress = openNote, ...rest }: Props) {
   const { clock } = useServices().device;
   return (
-    <Card onPress={() => onPress(note)} style={styles.row}>
+    <Card {...rest} onPress={() => onPress(note)} style={styles.row}>
       <NoteTile note={note} />
       <View style={styles.fill}>
         <View style={styles.row}>
