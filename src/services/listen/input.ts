@@ -33,14 +33,21 @@ export function createInput(
   let lost: { at: number; mayBeRecogniser: boolean } | null = null;
   let isOpen = false;
 
+  function announce() {
+    const isSuspected = !call && lost?.mayBeRecogniser === true;
+    recognition.isBarred = isSuspected || notices.has('recogniserTookMicrophone');
+    (['interrupted', 'cannotResume', 'ownVoiceMissing'] as const).forEach(notices.clear);
+    if (lost && call) call.microphoneLost();
+    // iOS suspends an interrupted app, so there may be no later chance to say so.
+    else if (lost) notices.raise('interrupted');
+    listener.onChange();
+  }
+
   function loseMicrophone() {
     if (lost) return;
     lost = { at: clock.now(), mayBeRecogniser: recognition.abort() };
-    recognition.isBarred ||= lost.mayBeRecogniser && !call;
-    // iOS suspends an interrupted app, so there may be no later chance to say so.
-    if (call) call.microphoneLost();
-    else notices.raise('interrupted');
-    listener.onChange();
+
+    announce();
   }
 
   function regainMicrophone() {
@@ -48,11 +55,10 @@ export function createInput(
     const lengthMs = clock.now() - lost.at;
     if (lost.mayBeRecogniser && lengthMs < BLAME_WITHIN_MS)
       notices.raise('recogniserTookMicrophone');
-    recognition.isBarred = notices.has('recogniserTookMicrophone');
+
     lost = null;
-    (['interrupted', 'cannotResume', 'ownVoiceMissing'] as const).forEach(notices.clear);
     listener.onGap(lengthMs);
-    listener.onChange();
+    announce();
   }
 
   const reopen = () =>
@@ -86,7 +92,7 @@ export function createInput(
     if (!(await systemAudio.open(onSystemAudio))) return false;
     notices.clear('callEnded');
     call = createCallAudio(notices, listener.onAudio);
-    listener.onChange();
+    announce();
     return true;
   }
 
@@ -94,7 +100,7 @@ export function createInput(
     if (!call) return;
     call.end();
     call = null;
-    listener.onChange();
+    announce();
     await systemAudio.close();
   }
 
@@ -114,8 +120,8 @@ export function createInput(
       }),
 
     async switchTo(source: LiveSource): Promise<Result<void, 'busy' | 'declined'>> {
-      if (source === 'mic') return succeed(await leaveCall());
-      if (!call && !(await joinCall())) return DECLINED;
+      if (source === 'mic') await leaveCall();
+      else if (!call && !(await joinCall())) return DECLINED;
       // The recording may have been stopped while the system asked for consent.
       return isOpen ? reopen() : succeed(await leaveCall());
     },

@@ -51,7 +51,7 @@ const idOf = (notice: ListenNotice) => `listen-${notice}`;
 export type Notices = ReturnType<typeof createNotices>;
 
 export function createNotices({ device, inBackground }: Core, state: StoreApi<ListenState>) {
-  const { notifications, lifecycle } = device;
+  const { notifications, permissions, lifecycle } = device;
   const has = (notice: ListenNotice) => state.getState().notices.includes(notice);
 
   function raise(notice: ListenNotice) {
@@ -68,5 +68,16 @@ export function createNotices({ device, inBackground }: Core, state: StoreApi<Li
     inBackground(notifications.dismiss(idOf(notice)));
   }
 
-  return { has, raise, clear, clearAll: () => state.getState().notices.forEach(clear) };
+  async function askToNotify() {
+    const wasSkipped = (await permissions.check('notifications')) === 'undetermined';
+    if (wasSkipped && lifecycle.getState().inFront) await permissions.request('notifications');
+  }
+
+  return {
+    has,
+    raise,
+    clear,
+    askToNotify,
+    clearAll: () => state.getState().notices.forEach(clear),
+  };
 }

@@ -120,7 +120,7 @@ export function createRecording(
       const meeting = { ...facts, stage: 'recording', audioPath: folder } as const;
       const created = await parts.meetings.create(meeting, { id, underWay: true });
       isLive = created.ok;
-      if (created.ok) core.inBackground(transcript.prepare());
+      if (created.ok) core.inBackground(transcript.prepare().then(notices.askToNotify));
       publish();
       return created;
     },

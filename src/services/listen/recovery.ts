@@ -7,7 +7,6 @@ import { stageOf } from '../meetings/file/facts';
 import { chunkFolderOf, sealChunks } from './chunks';
 import type { ListenParts } from './parts';
 
-const JOB = 'recover recording';
 const CUT_OFF = 'Starkept was closed while recording. The audio up to then is safe.';
 
 /** A synced folder also shows the meetings that another phone is still working on. */
@@ -22,12 +21,13 @@ export function createRecovery({ core, device, meetings, state }: ListenParts) {
   const unsaved = new Map<string, () => Promise<WriteResult>>();
 
   core.queue.register({
-    name: JOB,
+    name: 'recover recording',
     lane: 'awaited',
     isWanted: (note) => note.status === 'processing' && stageOf(note) === 'recording',
     async run(note) {
       const { id } = note;
-      if (id === state.getState().meetingId) return 'done';
+      // The job stays in the queue, so that it is still there after a kill.
+      if (id === state.getState().meetingId) return 'later';
       const finished = await unsaved.get(id)?.();
       if (finished?.ok) unsaved.delete(id);
       if (finished) return outcomeOf(finished);
@@ -44,7 +44,6 @@ export function createRecovery({ core, device, meetings, state }: ListenParts) {
     /** For a recording that ended well, but whose last save failed. */
     keepTrying(id: string, finish: () => Promise<WriteResult>) {
       unsaved.set(id, finish);
-      core.inBackground(core.queue.redo(JOB));
     },
   };
 }

@@ -6,6 +6,8 @@ import type { Core } from '../core';
 import { onComingToFront, within } from '../lifecycle';
 
 const CHECK_PATIENCE_MS = 5000;
+const DOWNLOAD_CHECK_MS = 15_000;
+const DOWNLOAD_CHECKS = 40;
 
 const DENIED = {
   microphone: fail(
@@ -80,12 +82,25 @@ export function createSpeech({ device, settings, queue }: Core) {
     return checkLanguage(tag);
   }
 
+  function onArrival() {
+    changed.emit();
+    queue.wake();
+  }
+
+  /** Android does not say when a download that it has only scheduled is done. */
+  function awaitArrival(tag: string, checksLeft: number) {
+    clock.after(DOWNLOAD_CHECK_MS, async () => {
+      if ((await stateOf(tag)) === 'installed') onArrival();
+      else if (checksLeft > 1) awaitArrival(tag, checksLeft - 1);
+    });
+  }
+
   /** Gives the words that say how it went. */
   async function download(tag: string): Promise<Result<string>> {
     const name = recogniser.nameLanguage(tag);
     const outcome = await recogniser.downloadLanguage(tag);
-    changed.emit();
-    queue.wake();
+    if (outcome === 'installed') onArrival();
+    if (outcome === 'started') awaitArrival(tag, DOWNLOAD_CHECKS);
     const words = {
       installed: `${name} is ready.`,
       started: `${name} is downloading.`,

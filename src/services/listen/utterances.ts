@@ -31,8 +31,12 @@ function startsAfresh(open: Utterance, next: Utterance) {
   const becameFigures = /\d/.test(next.text) && open.words.length <= 3 * FEW_WORDS;
   if (becameFigures) return false;
   if (open.words.length > FEW_WORDS) return next.words.length <= open.words.length / 2;
-  const wasComplete = next.words.length < open.words.length || /[.!?。]$/.test(open.text);
-  return wasComplete && open.words[0]?.[0] !== next.words[0]?.[0];
+  const signs = [
+    next.words.length < open.words.length,
+    /[.!?。]$/.test(open.text),
+    open.words[0]?.[0] !== next.words[0]?.[0],
+  ];
+  return signs.filter(Boolean).length >= 2;
 }
 
 /** Gathers one job's text from a recogniser that may repeat it, replace it or never finalise it. */
