@@ -1,9 +1,11 @@
 const {
   withAppBuildGradle,
+  withEntitlementsPlist,
   withGradleProperties,
   withInfoPlist,
   withPlugins,
 } = require('expo/config-plugins');
+const broadcast = require('../targets/broadcast/expo-target.config');
 
 const microphonePermission =
   'Starkept records your meetings and hears your questions. The audio stays on this phone.';
@@ -17,6 +19,13 @@ const withBackgroundAudio = (config) =>
   withInfoPlist(config, (mod) => {
     const modes = mod.modResults.UIBackgroundModes ?? [];
     mod.modResults.UIBackgroundModes = [...new Set([...modes, 'audio'])];
+    return mod;
+  });
+
+// The broadcast extension hands over other apps' audio through the group's folder.
+const withBroadcastGroup = (config) =>
+  withEntitlementsPlist(config, (mod) => {
+    Object.assign(mod.modResults, broadcast.entitlements);
     return mod;
   });
 
@@ -50,6 +59,7 @@ module.exports = (config) =>
       },
     ],
     withBackgroundAudio,
+    withBroadcastGroup,
     withMinifier,
     withOptimiser,
   ]);

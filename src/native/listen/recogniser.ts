@@ -3,8 +3,7 @@ import { Platform } from 'react-native';
 import { SAMPLE_RATE, type Recogniser } from '@/types/listen';
 import type { AppFiles } from '@/types/storage';
 import { nativeAudio } from '../../../modules/audio';
-
-const NO_SPEECH = ['no-speech', 'speech-timeout'];
+import { runRecogniser } from './runRecogniser';
 
 const isIos = () => Platform.OS === 'ios';
 
@@ -40,49 +39,9 @@ export function createRecogniser(files: AppFiles): Recogniser {
       );
     },
 
-    async recognise({ path, language, hints }, onHypothesis, signal) {
-      const wouldLeavePhone = isIos() && !(await nativeAudio.recognisesOnDevice(language));
-      if (wouldLeavePhone || signal.aborted) return 'failed';
-
-      return new Promise((resolve) => {
-        let hasStarted = false;
-        let hasFailed = false;
-        // iOS always gives a verdict, so a job that ends with none was cancelled under us.
-        let hasVerdict = !isIos();
-        const abort = () => speech.abort();
-        const subscriptions = [
-          speech.addListener('audiostart', () => (hasStarted = true)),
-          speech.addListener('nomatch', () => (hasVerdict = true)),
-          speech.addListener('result', ({ results, isFinal }) => {
-            hasVerdict = true;
-            onHypothesis({ text: results[0]?.transcript ?? '', isFinal });
-          }),
-          speech.addListener('error', ({ error }) => {
-            hasStarted = hasVerdict = true;
-            hasFailed ||= !NO_SPEECH.includes(error);
-          }),
-          speech.addListener('end', () => {
-            // The job before this one may end twice.
-            if (!hasStarted) return;
-            for (const subscription of subscriptions) subscription.remove();
-            signal.removeEventListener('abort', abort);
-            resolve(hasVerdict && !hasFailed ? 'done' : 'failed');
-          }),
-        ];
-        signal.addEventListener('abort', abort);
-        speech.start({
-          lang: language,
-          requiresOnDeviceRecognition: true,
-          continuous: true,
-          // The final result is sometimes left out, and the last interim one then stands.
-          interimResults: true,
-          addsPunctuation: true,
-          maxAlternatives: 1,
-          contextualStrings: hints,
-          iosTaskHint: 'dictation',
-          audioSource: { uri: files.uriOf(path), sampleRate: SAMPLE_RATE, audioChannels: 1 },
-        });
-      });
+    recognise({ path, ...request }, onHypothesis, signal) {
+      const audioSource = { uri: files.uriOf(path), sampleRate: SAMPLE_RATE, audioChannels: 1 };
+      return runRecogniser(request, { audioSource }, onHypothesis, signal);
     },
   };
 }
