@@ -1,4 +1,4 @@
-import type { EntityName } from './note';
+import type { EntityType } from './note';
 import type { Failure, Success } from './result';
 
 /** What one call to the model may hold: instructions, input and reply together. */
@@ -60,6 +60,12 @@ export interface WindowSummary {
   findings: Finding[];
 }
 
+/** An `unsure` one is a name only if another note shows it to be, as with `priya` in lower case. */
+export interface FoundName {
+  type: EntityType | 'unsure';
+  name: string;
+}
+
 export interface Intelligence {
   /** Whether answers and summaries can be written, in the phone's language unless one is given. */
   checkAvailability(language?: string): Promise<ModelResult<void>>;
@@ -76,5 +82,8 @@ export interface Intelligence {
     summaries: string[],
     language: string,
   ): Promise<ModelResult<Pick<WindowSummary, 'title' | 'summary'>>>;
-  extractEntities(text: string): Promise<ModelResult<EntityName[]>>;
+  /** Each mention in a short text. It needs no language model. */
+  extractEntities(text: string): Promise<ModelResult<FoundName[]>>;
+  /** What the language model takes a note to be about, from its opening. Unchecked. */
+  suggestTopics(text: string): Promise<ModelResult<string[]>>;
 }

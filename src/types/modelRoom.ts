@@ -1,6 +1,6 @@
 import type { ModelPassage, TranscriptLine } from './intelligence';
 
-// Each room is what the instructions, the schema and the reply leave of MODEL_TOKEN_LIMIT.
+// Each room fits in what the instructions, the schema and the reply leave of MODEL_TOKEN_LIMIT.
 
 /** For the passages of one answer together, counted by `passageTokens`. */
 export const PASSAGES_ROOM = 2400;
@@ -10,6 +10,8 @@ export const QUESTION_ROOM = 400;
 export const WINDOW_ROOM = 2200;
 /** For the summaries that one call condenses, counted by `summaryTokens`. */
 export const SUMMARIES_ROOM = 2800;
+/** For the opening of a note, from which its topics are named. */
+export const OPENING_ROOM = 600;
 
 const LATIN_LETTERS_A_TOKEN = 4;
 const FIRST_SYLLABIC_SCRIPT = 0x900;
@@ -35,3 +37,13 @@ export const lineTokens = ({ speaker, text }: TranscriptLine) =>
   estimateTokens(speaker) + estimateTokens(text) + 6;
 
 export const summaryTokens = (summary: string) => estimateTokens(summary) + 6;
+
+/** The opening of a text, up to this many tokens. */
+export function clipToTokens(text: string, room: number): string {
+  let end = 0;
+  for (let tokens = 0; end < text.length; end++) {
+    tokens += tokensOf(text.charCodeAt(end));
+    if (tokens > room) break;
+  }
+  return text.slice(0, end).replace(/[\ud800-\udbff]$/, '');
+}

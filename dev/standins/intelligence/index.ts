@@ -47,6 +47,12 @@ export function createIntelligence({ keep }: BaseStandIns) {
       reply(around(room.SUMMARIES_ROOM) + sumBy(summaries, room.summaryTokens), () =>
         pickOpening(summaries.flatMap((summary) => sentencesOf(summary).slice(0, 1))),
       ),
+    async suggestTopics(text) {
+      // The phone's own adapter gives up on a call that hangs.
+      if (switches.getState().model === 'hanging') return modelFailure('busy');
+      const found = await findNames(room.clipToTokens(text, room.OPENING_ROOM));
+      return reply(0, () => found.flatMap(({ type, name }) => (type === 'topic' ? name : [])));
+    },
     extractEntities: async (text) => succeed(await findNames(text)),
   };
   return { ...intelligence, switches };

@@ -6,6 +6,7 @@ import { selectRows, toSummary } from '../notes/noteRows';
 import { coalesce } from '../serial';
 import { forgetDepartedNotes } from './mentions';
 import { createNamesJob } from './namesJob';
+import { createTopicsJob } from './topicsJob';
 
 export type Names = ReturnType<typeof createNames>;
 
@@ -21,6 +22,7 @@ const MOST_HINTS = 100;
 export function createNames(core: Core) {
   const { index, notes } = core;
   core.queue.register(createNamesJob(core));
+  core.queue.register(createTopicsJob(core));
 
   const forgetDeparted = coalesce(() => index.transaction(forgetDepartedNotes));
   core.afterLaunch(forgetDeparted);
@@ -42,7 +44,7 @@ export function createNames(core: Core) {
     ofNote: (noteId: string) =>
       select(
         `JOIN mentions ON entity = id
-         WHERE key = (SELECT key FROM notes WHERE notes.id = ?) ORDER BY place`,
+         WHERE key = (SELECT key FROM notes WHERE notes.id = ?) ORDER BY type, place`,
         noteId,
       ),
 

@@ -1,74 +1,86 @@
-import type { EntityName, Note } from '@/types/note';
+import { compact, uniq } from 'es-toolkit/array';
+import type { FoundName } from '@/types/intelligence';
+import type { Note } from '@/types/note';
 import type { JobKind } from '@/types/queue';
 import type { Core } from '../core';
 import { LIST, list } from '../index/lists';
-import { replaceMentions } from './mentions';
+import { meetingLines } from '../meetings/file/places';
+import { linkNote } from './mentions';
 import { cutIntoPieces, hashOf, proseOf } from './pieces';
-import { rankNames } from './rank';
+
+export const NAMES_JOB = 'names';
 
 /** Then other jobs have their turn. */
 const TAGGED_A_STEP = 8;
-const HASHED_A_BREATH = 100;
+const HASHED_A_FRAME = 100;
 
 interface Reading {
   revision: number;
   pieces: string[];
+  speakers: FoundName[];
   /** Of the pieces read so far. */
   hashes: number[];
-  /** JSON, by the hash of the piece. */
-  names: Map<number, string>;
+  /** Of the pieces whose names are stored. */
+  stored: Set<number>;
 }
 
 /** Finds what a note names, a short piece at a time, and links the note to it. */
 export function createNamesJob({ device, index }: Core): JobKind {
   const letScreenDraw = () => new Promise<void>((resolve) => device.clock.after(0, resolve));
   let unfinished: Reading | null = null;
+  index.emptied.subscribe(() => (unfinished = null));
 
-  async function startReading({ key, revision, body }: Note): Promise<Reading> {
-    const rows = await index.query<{ hash: number; names: string }>(
-      'SELECT hash, names FROM named_pieces WHERE key = ?',
+  async function startReading({ key, revision, kind, body }: Note): Promise<Reading> {
+    const rows = await index.query<{ hash: number }>(
+      'SELECT hash FROM named_pieces WHERE key = ?',
       [key],
     );
-    const names = new Map(rows.map((row) => [row.hash, row.names]));
-    return { revision, pieces: cutIntoPieces(body), hashes: [], names };
+    const lines = kind === 'meeting' ? meetingLines(body) : [{ text: body, speaker: '' }];
+    const speakers = compact(uniq(lines.map(({ speaker }) => speaker)));
+    return {
+      revision,
+      pieces: cutIntoPieces(lines.map(({ text }) => text).join('\n')),
+      speakers: speakers.map((name) => ({ type: 'person', name })),
+      hashes: [],
+      stored: new Set(rows.map(({ hash }) => hash)),
+    };
   }
 
   return {
-    name: 'names',
+    name: NAMES_JOB,
     lane: 'indexing',
-    isWanted: () => true,
+    isWanted: ({ status }) => status !== 'processing',
     async run(note, { commit }) {
       const reading =
         unfinished?.revision === note.revision ? unfinished : await startReading(note);
       unfinished = null;
-      const { pieces, hashes, names } = reading;
-      const tagged: [number, number, string][] = [];
+      const { pieces, speakers, hashes, stored } = reading;
+      // No piece is empty, so that hash is free for the names that need no tagging.
+      const found = new Map([[hashOf(''), speakers]]);
       for (const piece of pieces.slice(hashes.length)) {
-        if (tagged.length === TAGGED_A_STEP) break;
+        if (found.size > TAGGED_A_STEP) break;
         const hash = hashOf(piece);
-        const isNew = !names.has(hash);
         hashes.push(hash);
-        // Timers stop in the background, where there is no screen to wait for either.
-        const isDue = isNew || hashes.length % HASHED_A_BREATH === 0;
-        if (isDue && device.lifecycle.getState().inFront) await letScreenDraw();
-        if (!isNew) continue;
-        const found = await device.intelligence.extractEntities(proseOf(piece));
-        if (!found.ok && (found.reason === 'busy' || found.reason === 'unavailable')) {
-          return found.reason;
+        if (!stored.has(hash) || hashes.length % HASHED_A_FRAME === 0) await letScreenDraw();
+        if (stored.has(hash)) continue;
+        const names = await device.intelligence.extractEntities(proseOf(piece));
+        if (!names.ok && (names.reason === 'busy' || names.reason === 'unavailable')) {
+          return names.reason;
         }
-        const json = JSON.stringify(found.ok ? found.value : []);
-        names.set(hash, json);
-        tagged.push([note.key, hash, json]);
+        found.set(hash, names.ok ? names.value : []);
+        stored.add(hash);
       }
 
       const isRead = hashes.length === pieces.length;
       await commit(async (sql) => {
-        await sql.runEach('INSERT OR REPLACE INTO named_pieces VALUES (?, ?, ?)', tagged);
+        await sql.runEach(
+          'INSERT OR REPLACE INTO named_pieces VALUES (?, ?, ?)',
+          [...found].map(([hash, names]) => [note.key, hash, JSON.stringify(names)]),
+        );
         if (!isRead) return;
         const outdated = `DELETE FROM named_pieces WHERE key = ? AND hash NOT IN ${LIST}`;
-        await sql.query(outdated, [note.key, list(hashes)]);
-        const all = hashes.flatMap((hash) => JSON.parse(names.get(hash) ?? '[]') as EntityName[]);
-        await replaceMentions(sql, note.key, rankNames(all));
+        await sql.query(outdated, [note.key, list([...hashes, hashOf('')])]);
+        await linkNote(sql, note);
       });
       unfinished = isRead ? null : reading;
       return isRead ? 'done' : 'more';

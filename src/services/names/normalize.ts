@@ -1,4 +1,4 @@
-import type { EntityName } from '@/types/note';
+import type { FoundName } from '@/types/intelligence';
 import { foldedWords } from '../text/fold';
 
 /** As a chip shows it: single spaces, and no possessive. */
@@ -11,6 +11,6 @@ export const tidyName = (name: string) =>
 /** The same for a name whatever its case, accents, spacing or possessive. */
 export const normalizeName = (name: string) => foldedWords(tidyName(name)).join('');
 
-export interface NormalizedName extends EntityName {
+export interface NormalizedName extends FoundName {
   normalized: string;
 }
