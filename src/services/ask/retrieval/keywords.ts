@@ -14,7 +14,7 @@ const CANDIDATES = 64;
 const CANDIDATES_A_NOTE = 10;
 const NEWEST = 6;
 /** In a library of three notes no word is rare, so need is judged as if there were this many more. */
-const IMAGINED_NOTES = 200;
+const IMAGINED_NOTES = 1000;
 const NAME_NEED = 1.5;
 
 export interface WeighedTerm extends Term {

@@ -1,9 +1,6 @@
-import { FOLDED_LETTERS } from '../../text/fold';
-import { STOP_WORDS, TIME_WORD } from '../english';
-import { stemOf } from '../words';
-import { KIN_LENGTH, type Candidate, type WeighedTerm } from './keywords';
+import type { Candidate, WeighedTerm } from './keywords';
+import { createMatcher } from './matching';
 
-const WORD_OR_FULL_STOP = new RegExp(`[${FOLDED_LETTERS}]+|[.!?](?!\\S)|\\n`, 'g');
 const USUAL_PASSAGE_LENGTH = 350;
 /** BM25's k1: a repeat says little within a passage, and more across a note. */
 const PASSAGE_SATURATION = 0.6;
@@ -11,10 +8,7 @@ const NOTE_SATURATION = 1.2;
 /** BM25's b. */
 const LENGTH_DISCOUNT = 0.5;
 /** Each against a passage's own BM25. */
-const WEIGHTS = { note: 0.6, pair: 0.3, sentence: 0.3, dated: 0.5, kin: 0.2, neighbour: 0.15 };
-
-/** What a word is to a question: the place of its term, or one of these. */
-const [OTHER, STOP, FULL_STOP, TIME, FIRST_KIN] = [-1, -2, -3, -4, -5];
+const WEIGHTS = { note: 0.6, pair: 0.3, sentence: 0.3, dated: 0.8, neighbour: 0.15 };
 
 export interface ScoredPassage extends Candidate {
   score: number;
@@ -26,21 +20,7 @@ export interface ScoredPassage extends Candidate {
 
 /** Scores by BM25 of passage and note, and by the question's words standing together. */
 export function createScorer(terms: WeighedTerm[], passagesANote: number, asksWhen: boolean) {
-  const roles = new Map<string, number>([...'.!?\n'].map((mark) => [mark, FULL_STOP]));
-  const places = new Map(terms.map(({ stem }, place) => [stem, place]));
-  // Stemming is slow, and leaves a word's opening alone.
-  const openings = new Set(terms.flatMap(({ forms }) => forms.map((form) => form.slice(0, 2))));
-  const kin = terms.map(({ stem }) => (stem.length < KIN_LENGTH ? '' : stem.slice(0, KIN_LENGTH)));
-
-  function findRole(word: string): number {
-    const mayMatch = openings.has(word.slice(0, 2));
-    const place = mayMatch ? places.get(stemOf(word)) : undefined;
-    if (place !== undefined) return place;
-    if (STOP_WORDS.has(word)) return STOP;
-    const kinPlace = mayMatch ? kin.indexOf(word.slice(0, KIN_LENGTH)) : -1;
-    if (kinPlace >= 0) return FIRST_KIN - kinPlace;
-    return asksWhen && TIME_WORD.test(word) ? TIME : OTHER;
-  }
+  const read = createMatcher(terms, asksWhen);
 
   /** Sums over the terms whose bits are set. */
   function total(bits: number, measure: 'worth' | 'need'): number {
@@ -49,30 +29,6 @@ export function createScorer(terms: WeighedTerm[], passagesANote: number, asksWh
       if ((bits >> place) & 1) sum += terms[place]?.[measure] ?? 0;
     }
     return sum;
-  }
-
-  function read(folded: string) {
-    const counts = terms.map(() => 0);
-    const sentences: { bits: number; isDated: boolean }[] = [];
-    let [all, pairs, bits, last, isDated] = [0, 0, 0, OTHER, false];
-    for (const word of `${folded}\n`.match(WORD_OR_FULL_STOP) ?? []) {
-      let role = roles.get(word);
-      if (role === undefined) roles.set(word, (role = findRole(word)));
-      if (role === STOP) continue;
-      if (role >= 0) {
-        (counts[role] as number)++;
-        bits |= 1 << role;
-        if (last >= 0 && role === last + 1) pairs |= 1 << last;
-      } else if (role === FULL_STOP) {
-        if (bits) sentences.push({ bits, isDated });
-        all |= bits;
-        bits = 0;
-        isDated = false;
-      } else if (role === TIME) isDated = true;
-      else if (role !== OTHER) (counts[FIRST_KIN - role] as number) += WEIGHTS.kin;
-      last = role;
-    }
-    return { counts, sentences, all, pairs };
   }
 
   function bm25(countOf: (place: number) => number, relativeLength: number, saturation: number) {
