@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ASK } from '@/constants/ask';
+import { colors, faded } from '@/constants/colors';
+import type { IconName } from '@/constants/looks';
+import { opacity, radius, size, space } from '@/constants/theme';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { BareInput } from '../common/TextField';
+import { Touchable, type TouchableProps } from '../common/Touchable';
+
+const BUTTONS = {
+  Speak: { icon: 'mic-outline', ink: colors.cyan, fill: colors.selected },
+  Send: { icon: 'arrow-up', ink: colors.text, fill: colors.violet },
+  Stop: { icon: 'stop', ink: colors.text, fill: colors.violet },
+  'Cancel dictation': { icon: 'close', ink: colors.textSoft, fill: colors.selected },
+  'Done speaking': { icon: 'arrow-up', ink: colors.ground, fill: colors.cyan },
+} satisfies Record<string, { icon: IconName; ink: string; fill: string }>;
+
+function RoundButton({ label, ...rest }: TouchableProps & { label: keyof typeof BUTTONS }) {
+  const { icon, ink, fill } = BUTTONS[label];
+  return (
+    <Touchable {...rest} aria-label={label} style={styles.target}>
+      <View style={[styles.disc, { backgroundColor: fill }]}>
+        <Icon name={icon} color={ink} />
+      </View>
+    </Touchable>
+  );
+}
+
+interface Props {
+  text: string;
+  onChangeText(text: string): void;
+  onSend(): void;
+  onSpeak(): void;
+  /** Given while there is an answer under way, or being spoken. */
+  onStop?(): void;
+}
+
+export function Composer({ text, onChangeText, onSend, onSpeak, onStop }: Props) {
+  const [isFocused, setIsFocused] = useState(false);
+  const hasText = text.trim() !== '';
+  return (
+    <View style={[styles.bar, isFocused && styles.focused]}>
+      <BareInput
+        aria-label="Ask or remember"
+        placeholder="Ask, or say “remember…”"
+        value={text}
+        onChangeText={onChangeText}
+        enterKeyHint="send"
+        onSubmitEditing={() => hasText && onSend()}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={styles.words}
+      />
+      <RoundButton label="Speak" onPress={onSpeak} />
+      {onStop && !hasText ? (
+        <RoundButton label="Stop" onPress={onStop} />
+      ) : (
+        <RoundButton label="Send" disabled={!hasText} onPress={onSend} />
+      )}
+    </View>
+  );
+}
+
+interface DictationProps {
+  words: string;
+  isOpen: boolean;
+  onFinish(): void;
+  onCancel(): void;
+}
+
+/** Takes the composer's place while the microphone is on, and shows the words as they come. */
+export function DictationBar({ words, isOpen, onFinish, onCancel }: DictationProps) {
+  const latest =
+    words.length > ASK.dictatedCharacters ? `…${words.slice(-ASK.dictatedCharacters)}` : words;
+  return (
+    <View style={[styles.bar, styles.live]}>
+      <AppText color={words ? colors.text : colors.cyan} style={styles.heard}>
+        {latest || (isOpen ? 'Listening…' : 'One moment…')}
+      </AppText>
+      <RoundButton label="Cancel dictation" onPress={onCancel} />
+      <RoundButton label="Done speaking" disabled={!isOpen} onPress={onFinish} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.hair,
+    padding: space.xs,
+    paddingLeft: space.lg,
+    borderRadius: radius.sheet,
+    borderWidth: size.line,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.violetText },
+  live: {
+    borderColor: colors.cyanEdge,
+    boxShadow: [
+      { offsetX: 0, offsetY: 0, blurRadius: space.lg, color: faded(colors.cyan, opacity.tint) },
+    ],
+  },
+  words: { flex: 1, minWidth: 0, minHeight: size.target },
+  heard: { flex: 1, paddingVertical: space.sm },
+  target: { alignItems: 'center' },
+  disc: {
+    width: ASK.inputButton,
+    height: ASK.inputButton,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+});
