@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import type { FileFault } from '@/types/note';
 import { StorageError, type StoredFile, type Vault } from '@/types/storage';
 import { LIST, list } from '../index/lists';
@@ -17,11 +18,16 @@ export interface Reading {
   fault?: FileFault;
 }
 
-interface ScanSoFar {
+export interface ScanSoFar {
   vanished: Vanished;
+  /** The next file's revision. It counts down, because the newest files come first. */
   topRevision: number;
   /** The index describes another folder, so a file at a known path is not that note. */
   isOtherFolder: boolean;
+  /** A file was passed over because it is still being saved or downloaded. */
+  isWaitingForFile?: boolean;
+  /** A note turned up elsewhere, so the file at its old path is now unindexed. */
+  hasLeftFileBehind?: boolean;
 }
 
 export async function readFile(vault: Vault, file: StoredFile): Promise<Reading | null> {
@@ -68,13 +74,10 @@ async function stillHoldsItsId(vault: Vault, row: TextRow, vanished: Vanished) {
 /**
  * Reads files into the index, working out for each whether it is a known note (edited, renamed or
  * moved), a copy of one, or new. Notes that turn up leave `vanished`, and displaced ones join it.
- * Returns whether a file was passed over because it is still being saved or downloaded.
  */
-export async function ingest(
-  shelf: Shelf,
-  files: StoredFile[],
-  { vanished, topRevision, isOtherFolder }: ScanSoFar,
-): Promise<boolean> {
+export async function ingest(shelf: Shelf, files: StoredFile[], scan: ScanSoFar): Promise<void> {
+  const { vanished, topRevision, isOtherFolder } = scan;
+  scan.topRevision -= files.length;
   const { index, catalog, device } = shelf;
   const vault = shelf.vault();
   const readings = await Promise.all(files.map((file) => readFile(vault, file)));
@@ -114,21 +117,23 @@ export async function ingest(
 
   const entries: CatalogEntry[] = [];
   const unchanged: (StoredFile & { key: number })[] = [];
-  let passedOver = false;
-  for (const [place, reading] of readings.entries()) {
+  // A file that carries a note's id has a better claim to it than one that has only its path.
+  const byClaim = partition([...readings.entries()], ([, reading]) => !!reading?.content.id).flat();
+  for (const [place, reading] of byClaim) {
     if (!reading) continue;
     const { file, content, fault } = reading;
     const row = byPath.get(file.path);
     const atPath = row && !taken.has(row.id) ? row : undefined;
-    if (fault === 'notDownloaded') passedOver = true;
+    if (fault === 'notDownloaded') scan.isWaitingForFile = true;
     if (atPath && !atPath.fault && isPassingFault(fault)) continue;
     if (atPath && isMidSave(reading, atPath, device.clock.now())) {
-      passedOver = true;
+      scan.isWaitingForFile = true;
       continue;
     }
     const { id, previous } = await identify(reading, atPath);
     taken.add(id);
-    if (previous) vanished.files.delete(previous.key);
+    if (previous && !vanished.files.delete(previous.key) && previous !== atPath)
+      scan.hasLeftFileBehind = true;
     const isSame = previous?.id === id && previous === atPath && previous.text === content.text;
     if (isSame && previous.fault === (fault ?? null))
       unchanged.push({ ...file, key: previous.key });
@@ -136,5 +141,4 @@ export async function ingest(
   }
   await catalog.put(entries);
   await catalog.touch(unchanged);
-  return passedOver;
 }

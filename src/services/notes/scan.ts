@@ -4,7 +4,7 @@ import type { FileFault } from '@/types/note';
 import type { StoredFile } from '@/types/storage';
 import { LIST, list } from '../index/lists';
 import { isNotePath } from '../markdown/paths';
-import { asEntry, ingest, isPassingFault } from './ingest';
+import { asEntry, ingest, isPassingFault, type ScanSoFar } from './ingest';
 import { adoptMedia } from './media';
 import { selectTexts } from './noteRows';
 import { isProbe } from './relocate';
@@ -121,12 +121,11 @@ export async function scanVault(
     .sort((a, b) => b.modifiedAt - a.modifiedAt || a.path.length - b.path.length);
 
   const topRevision = catalog.reserveRevisions(stale.length);
+  const scan: ScanSoFar = { vanished, isOtherFolder, topRevision };
   let done = 0;
-  let lookAgain = false;
   for (const batch of inBatches(stale)) {
     report({ done, total: stale.length });
-    const scan = { vanished, isOtherFolder, topRevision: topRevision - done };
-    if (await inTurn(() => ingest(shelf, batch, scan))) lookAgain = true;
+    await inTurn(() => ingest(shelf, batch, scan));
     done += batch.length;
   }
   for (const keys of chunk([...vanished.files.keys()], BATCH_FILES)) {
@@ -135,5 +134,5 @@ export async function scanVault(
   if (isOtherFolder) await recordFolder();
   await adoptMedia(shelf, listing);
   for (const { path } of listing) if (isProbe(path)) await shelf.vault().remove(path);
-  return lookAgain;
+  return scan.hasLeftFileBehind ? scanVault(shelf, folderKey, report) : !!scan.isWaitingForFile;
 }

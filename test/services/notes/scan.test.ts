@@ -54,6 +54,17 @@ describe('rescanning', () => {
     expect(await phone.listNotes()).toMatchObject([{ id, path: 'Plan copy.md', status: 'ready' }]);
   });
 
+  it('follows a note whose file has changed places with another', async () => {
+    const phone = await startPhone({ files: { 'x.md': 'theirs' } });
+    const { id } = await phone.save('Plan');
+    await phone.outside.write('x.md', phone.outside.read('Plan.md'));
+    await phone.pass(1000);
+    await phone.outside.write('Plan.md', 'theirs');
+    await phone.returnToApp();
+    expect(await shown(phone)).toEqual(['Plan.md ready', 'x.md ready']);
+    expect((await phone.services.notes.get(id)).path).toBe('x.md');
+  });
+
   it('marks a missing file as failed until it returns or is removed', async () => {
     const phone = await startPhone({ files: { 'a.md': 'a', 'b.md': 'bb' } });
     const { notes } = phone.services;
