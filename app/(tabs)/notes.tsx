@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { ScreenshotNotice } from '@/components/capture/ScreenshotNotice';
 import { Chip } from '@/components/common/Chip';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
@@ -64,6 +65,7 @@ export default function NotesScreen() {
         <FolderNotice>
           <Chip label="Open Settings" onPress={() => router.navigate('/settings')} />
         </FolderNotice>
+        <ScreenshotNotice />
       </View>
       <Library text={text} filter={filter} />
     </Screen>

@@ -10,7 +10,7 @@ import { SearchField } from './SearchField';
 interface Props {
   /** The note that the link starts from, which is left out. */
   fromId?: string;
-  onPick(note: NoteSummary): unknown;
+  onPick(note: NoteSummary): Promise<void>;
   onClose(): void;
 }
 
@@ -18,10 +18,8 @@ interface Props {
 export function NotePicker({ fromId, onPick, onClose }: Props) {
   const [text, setText] = useState('');
   const { query, rows, loadMore } = useNoteList(text);
-  function pick(note: NoteSummary) {
-    onClose();
-    onPick(note);
-  }
+  // It stays up until the link is in, so nothing can be typed in between.
+  const pick = (note: NoteSummary) => onPick(note).finally(onClose);
   const nothing = text.trim() ? 'No other note matches' : 'No other notes yet';
   return (
     <Sheet title="Link to a note" onClose={onClose} tall>
