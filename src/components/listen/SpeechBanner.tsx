@@ -6,8 +6,14 @@ import { reportFailure, showToast } from '@/store/toasts';
 import { Banner } from '../common/Banner';
 import { Chip } from '../common/Chip';
 
+interface Props {
+  language: string;
+  /** Dictation, unlike a recording, is not kept for later. */
+  isForDictation?: boolean;
+}
+
 /** Says why speech cannot become text yet, with the way out. It draws nothing when it can. */
-export function SpeechBanner({ language }: { language: string }) {
+export function SpeechBanner({ language, isForDictation }: Props) {
   const { listen, device } = useServices();
   const problem = useSpeechProblem(language);
   const [isDownloading, setIsDownloading] = useState(false);
@@ -30,7 +36,11 @@ export function SpeechBanner({ language }: { language: string }) {
   return (
     <Banner
       tone="waiting"
-      message={`${problem.message} Recordings are kept, and transcribed then.`}
+      message={
+        isForDictation
+          ? problem.message
+          : `${problem.message} Recordings are kept, and transcribed afterwards.`
+      }
     >
       {problem.reason === 'denied' ? (
         <Chip
