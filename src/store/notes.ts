@@ -4,7 +4,7 @@ import { router, useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Mood } from '@/constants/looks';
-import { clip } from '@/services/text/plainText';
+import { shorten } from '@/services/text/shorten';
 import type { SearchHit } from '@/types/library';
 import type { NoteKind, NoteSummary } from '@/types/note';
 import { useServices } from './context';
@@ -18,10 +18,7 @@ export type ListedNote = Pick<SearchHit, 'note'> & Partial<SearchHit>;
 
 const FIRST_PAGE: { offset: number; after?: NoteSummary } = { offset: 0 };
 
-export function quoted(title: string): string {
-  const opening = clip(title, QUOTED_LENGTH);
-  return `“${opening}${opening === title ? '' : '…'}”`;
-}
+export const quoted = (title: string) => `“${shorten(title, QUOTED_LENGTH)}”`;
 
 /** The matches for `text`, or the newest notes when it is blank, a page at a time. */
 export function useNoteList(text: string, kinds?: readonly NoteKind[]) {
