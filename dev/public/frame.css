@@ -38,6 +38,8 @@ body {
 }
 #phone * {
   scrollbar-width: none;
+  /* Phones do not hint text. */
+  text-rendering: geometricPrecision;
 }
 #root {
   display: flex;

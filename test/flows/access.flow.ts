@@ -99,3 +99,18 @@ test('export gives a zip, and a wipe leads back through onboarding to an empty H
   await expect(app.phone.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
   await expect(app.text('Your brain is empty')).toBeVisible();
 });
+
+test('check 12: with the subscription expired, Listen opens the Paywall and notes stay readable', async ({
+  app,
+}) => {
+  await app.start();
+  await app.save('Gate code\nIt is 7781');
+  await (await app.panel('Store')).getByLabel('Subscription').selectOption('expired');
+  await app.button('Listen').click();
+  await expect(app.button('Subscribe')).toBeVisible();
+  await app.button('Close').click();
+  await app.openTab('Notes');
+  await app.button(/^Gate code/).click();
+  await expect(app.button('Back')).toBeVisible();
+  await expect(app.text('It is 7781')).toBeVisible();
+});

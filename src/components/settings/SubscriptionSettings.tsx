@@ -32,7 +32,7 @@ export function SubscriptionSettings() {
     <ListRow
       icon="star-outline"
       title={`${PLAN_WORDS[plan].name} plan`}
-      detail={`${state === 'trial' ? 'Free trial' : 'Active'}${until}. Manage it in the store.`}
+      detail={`${state === 'trial' ? 'Free trial' : 'Active'}${until}`}
       trailing={<Icon name="open-outline" />}
       onPress={() => device.systemUi.openUrl(MANAGE_IN_STORE)}
     />
