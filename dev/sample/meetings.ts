@@ -90,11 +90,12 @@ export async function addSampleMeetings({ services, device, backThen }: Sampler)
     const jottings = jotting ? [{ text: jotting, startMs: durationMs / 2 }] : [];
     if (audioPath) await device.files.write(audioPath, encodeWav(sound));
     await backThen(...when, async () => {
-      const meeting = { title, transcript, jottings, durationMs, audioPath };
+      const meeting = { transcript, jottings, durationMs, audioPath };
       await meetings.create(
         { ...meeting, stage: 'writing', source: 'mic', language: 'en-GB' },
         { id },
       );
+      await meetings.rename(id, title);
       await queue.drained();
     });
   }

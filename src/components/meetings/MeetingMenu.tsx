@@ -4,11 +4,13 @@ import { isTranscribed } from '@/services/meetings/file/facts';
 import { useServices } from '@/store/context';
 import { confirm } from '@/store/dialogs';
 import { askAbout, goBack, useSubscribersOnly } from '@/store/navigation';
+import { useDeleteNote } from '@/store/notes';
 import { reportFailure, showToast } from '@/store/toasts';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { LanguagePicker } from '../listen/LanguagePicker';
+import { LinkPicker } from '../notes/LinkPicker';
 import { CorrectionSheet } from './CorrectionSheet';
 import type { MeetingProps } from './parts';
 
@@ -27,9 +29,10 @@ const DELETE_AUDIO = {
 };
 
 export function MeetingMenu({ note, meeting }: MeetingProps) {
-  const { meetings, listen, notes } = useServices();
+  const { meetings, listen } = useServices();
+  const deleteNote = useDeleteNote();
   const subscribersOnly = useSubscribersOnly();
-  const [open, setOpen] = useState<'menu' | 'rename' | 'language' | null>(null);
+  const [open, setOpen] = useState<'menu' | 'rename' | 'link' | 'language' | null>(null);
   const close = () => setOpen(null);
   const closing = (action: () => unknown) => () => {
     close();
@@ -50,20 +53,7 @@ export function MeetingMenu({ note, meeting }: MeetingProps) {
     }
   }
 
-  async function deleteMeeting() {
-    const question = {
-      title: 'Delete this meeting?',
-      message: 'Its notes, transcript and audio go with it.',
-    };
-    if (!(await confirm({ ...question, label: 'Delete', destructive: true }))) return;
-    const removal = await notes.remove(note.id);
-    if (!reportFailure(removal)) return;
-    goBack();
-    showToast({
-      text: 'Meeting deleted',
-      action: { label: 'Undo', run: () => removal.value.undo().then(reportFailure) },
-    });
-  }
+  const deleteMeeting = async () => (await deleteNote(note)) && goBack();
 
   return (
     <>
@@ -72,8 +62,13 @@ export function MeetingMenu({ note, meeting }: MeetingProps) {
         <Sheet title={meeting.title} onClose={close}>
           <ListRow
             icon="sparkles-outline"
-            title="Ask about it"
+            title="Ask about this"
             onPress={editing(() => askAbout(note))}
+          />
+          <ListRow
+            icon="link-outline"
+            title="Link to a note"
+            onPress={editing(() => setOpen('link'))}
           />
           <ListRow icon="text-outline" title="Rename" onPress={editing(() => setOpen('rename'))} />
           <ListRow
@@ -121,6 +116,7 @@ export function MeetingMenu({ note, meeting }: MeetingProps) {
           onClose={close}
         />
       )}
+      {open === 'link' && <LinkPicker fromId={note.id} onClose={close} />}
       {open === 'language' && (
         <LanguagePicker value={meeting.language} onPick={transcribeAgain} onClose={close} />
       )}

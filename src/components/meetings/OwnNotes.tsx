@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
 import { addedByUser } from '@/services/meetings/file/places';
-import { AppText } from '../common/AppText';
+import { useLive } from '@/store/live';
 import { SectionLabel } from '../common/SectionLabel';
+import { Markdown } from '../markdown/Markdown';
+import { LinkedNotes } from '../notes/LinkedNotes';
 import { Aside } from './Aside';
 import { ItemList } from './ItemList';
 import type { PlayingProps } from './parts';
@@ -10,6 +12,9 @@ import type { PlayingProps } from './parts';
 export function OwnNotes(shared: PlayingProps) {
   const { note, meeting } = shared;
   const added = useMemo(() => addedByUser(note.body), [note.body]);
+  const { data: incoming = [] } = useLive(['incoming', note.id], ({ links }) =>
+    links.incoming(note.id),
+  );
   return (
     <>
       {meeting.gaps.length > 0 && <SectionLabel>Gaps</SectionLabel>}
@@ -21,9 +26,11 @@ export function OwnNotes(shared: PlayingProps) {
       {!!added && (
         <>
           <SectionLabel>Also in this note</SectionLabel>
-          <AppText>{added}</AppText>
+          <Markdown text={added} path={note.path} />
         </>
       )}
+      {incoming.length > 0 && <SectionLabel>What links here</SectionLabel>}
+      <LinkedNotes notes={incoming} />
     </>
   );
 }
