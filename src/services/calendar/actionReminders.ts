@@ -1,11 +1,13 @@
+import { addDays } from 'date-fns/addDays';
 import type { Reminder } from '@/types/calendar';
 import type { MeetingAction, MeetingFiles } from '@/types/meeting';
 import type { Note } from '@/types/note';
 import { fail, type Result } from '@/types/result';
 import type { Core } from '../core';
+import { suggestedTime } from './occurrences';
 import type { Reminders } from './reminders';
 import { remindersWithIds } from './reminderTable';
-import { findWhen, tomorrowMorning } from './spoken/findWhen';
+import { findWhen } from './spoken/findWhen';
 
 const ACTION_GONE = fail('gone', 'This action is no longer in the meeting’s notes.');
 
@@ -20,7 +22,7 @@ export function createActionReminders(
     const [said] = [due ?? '', text].flatMap(
       (words) => findWhen(words, createdAt, device.locale().language) ?? [],
     );
-    return said && said.dueAt > now ? said.dueAt : tomorrowMorning(now);
+    return said && said.dueAt > now ? said.dueAt : suggestedTime(addDays(now, 1).getTime(), now);
   }
 
   return {

@@ -4,8 +4,10 @@ import type { ReminderInput } from '@/types/calendar';
 import { fail, type Failure } from '@/types/result';
 import type { Core } from '../core';
 import { READ_ONLY } from '../subscription';
+import { oneLine } from '../text/toMarkup';
 import { readReminder } from './reminderFile';
 import type { Reminders } from './reminders';
+import type { Schedule } from './schedule';
 import { findWhen, type When } from './spoken/findWhen';
 import {
   AROUND_TITLE,
@@ -33,6 +35,8 @@ const ODD_REPEAT = fail(
   'A reminder can repeat every day, on one day a week or on one date a month, so nothing was set.',
 );
 
+const SILENCED = ' Notifications are off, so it will not ring until you turn them on in Calendar.';
+
 const WORDS = {
   reminder: {
     when: 'When should I remind you?',
@@ -48,6 +52,7 @@ const WORDS = {
 
 interface Request extends Pick<ReminderInput, 'type' | 'title'> {
   when: When | null;
+  saidAt: number;
 }
 
 const refuse = (failure: Failure): Reply => ({ did: 'remind', text: failure.message, failure });
@@ -62,43 +67,43 @@ function objectionTo(words: string): Failure | null {
 export function createCalendarCommand(
   { device, notes, subscription }: Core,
   reminders: Reminders,
+  schedule: Schedule,
 ): Command {
-  const whenIn = (words: string) => findWhen(words, device.clock.now(), device.locale().language);
+  const whenIn = (words: string, now: number) => findWhen(words, now, device.locale().language);
+  const timeOf = ({ saidAt }: SayOptions) => saidAt ?? device.clock.now();
 
-  function understand(words: string): Omit<Request, 'type'> {
+  function understand(words: string, now: number): Pick<Request, 'title' | 'when'> {
     for (const { index } of words.matchAll(TASK_START)) {
-      const [leading, task] = [whenIn(words.slice(0, index)), words.slice(index)];
-      if (leading?.hasDay && !tidy(leading.rest) && whenIn(task)?.hasDay)
+      const [leading, task] = [whenIn(words.slice(0, index), now), words.slice(index)];
+      if (leading?.hasDay && !tidy(leading.rest) && whenIn(task, now)?.hasDay)
         return { when: leading, title: tidy(task) };
     }
-    const when = whenIn(words);
+    const when = whenIn(words, now);
     return { when, title: tidy(when?.rest ?? words) };
   }
 
   async function carryOut(request: Request, options: SayOptions): Promise<Reply> {
-    const { type, title, when } = request;
-    const now = device.clock.now();
+    const { type, title, when, saidAt } = request;
     const goOn =
-      (add: (words: string) => Partial<Request> | Failure): Reply['resume'] =>
+      (add: (words: string, now: number) => Partial<Request> | Failure): Reply['resume'] =>
       async (words, next) => {
-        const added = objectionTo(words) ?? add(words);
+        const added = objectionTo(words) ?? add(words, timeOf(next));
         return 'ok' in added
           ? refuse(added)
           : carryOut({ ...request, ...added }, { ...options, ...next });
       };
 
     if (!title) {
-      const withTitle = goOn((words) => {
-        const more = when ? { title: tidy(words) } : understand(words);
+      const withTitle = goOn((words, now) => {
+        const more = when ? { title: tidy(words) } : understand(words, now);
         return more.title ? more : NO_TITLE;
       });
       return askBack(WORDS[type].what, withTitle);
     }
-    // "Now" is a moment ago by the time that it has been read.
-    const hasPassed = when?.repeat === 'none' && when.dueAt < now - 1000;
+    const hasPassed = when?.repeat === 'none' && when.dueAt < saidAt;
     if (!when || hasPassed) {
-      const withTime = goOn((words) => {
-        const answer = whenIn(words);
+      const withTime = goOn((words, now) => {
+        const answer = whenIn(words, now);
         return answer && !NEW_SUBJECT.test(words) ? { when: answer } : NO_DATE;
       });
       return askBack(`${hasPassed ? 'That time has passed. ' : ''}${WORDS[type].when}`, withTime);
@@ -106,15 +111,16 @@ export function createCalendarCommand(
 
     const saved = await reminders.add(
       { type, title, dueAt: when.dueAt, repeat: when.repeat },
-      { noteId: options.noteId },
+      { noteId: options.noteId, askedAt: saidAt },
     );
     if (!saved.ok) return refuse(saved);
     // A request delivered twice reports the time that was stored the first time.
     const stored = readReminder(saved.value);
     if (!stored.ok) return refuse(stored);
+    const warning = (await schedule.obstacle()) === 'notifications' ? SILENCED : '';
     return {
       did: 'remind',
-      text: `${WORDS[type].done(spokenTiming(stored.value, now))}: ${stored.value.title}.`,
+      text: `${WORDS[type].done(spokenTiming(stored.value, device.clock.now()))}: ${stored.value.title}.${warning}`,
       note: saved.value,
       dueAt: stored.value.dueAt,
       undo: () => notes.remove(saved.value.id),
@@ -122,15 +128,16 @@ export function createCalendarCommand(
   }
 
   return async (text, options) => {
-    const said = text.replace(/\s+/g, ' ').trim();
+    const said = oneLine(text);
     if (ASKS_TO_RECALL.test(said)) return null;
     for (const { pattern, type, needsTime } of REQUESTS) {
       const words = pattern.exec(said)?.slice(1).join(' ').trim();
       if (words === undefined) continue;
       const objection = objectionTo(words);
       if (objection) return refuse(objection);
-      const request = { type, ...understand(words) };
-      if (needsTime && (request.when?.dueAt ?? 0) < device.clock.now()) return null;
+      const saidAt = timeOf(options);
+      const request = { type, saidAt, ...understand(words, saidAt) };
+      if (needsTime && (request.when?.dueAt ?? 0) < saidAt) return null;
       return subscription.isActive() ? carryOut(request, options) : refuse(READ_ONLY);
     }
     return null;

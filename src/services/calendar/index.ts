@@ -42,7 +42,7 @@ export function createCalendar(core: Core, { meetings }: { meetings: Meetings })
     ...reminders,
     ...createActionReminders(core, meetings, reminders),
     mirror,
-    command: createCalendarCommand(core, reminders),
+    command: createCalendarCommand(core, reminders, schedule),
     obstacle: schedule.obstacle,
 
     /** Asks for notifications, or opens the settings where only they can grant what is missing. */

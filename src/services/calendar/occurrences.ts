@@ -8,6 +8,8 @@ import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import type { Occurrence, Reminder } from '@/types/calendar';
 
+export const DEFAULT_HOUR = 9;
+
 const STEPS = {
   daily: { add: addDays, between: differenceInCalendarDays },
   weekly: { add: addWeeks, between: differenceInCalendarWeeks },
@@ -52,3 +54,12 @@ export function occurrenceFrom(reminder: Reminder, day: string): Occurrence {
   const [next] = occurrencesOf(reminder, { start: parseISO(day).getTime(), limit: 1 });
   return next ?? occurrenceAt(reminder, reminder.dueAt);
 }
+
+/** What a new reminder on `day` starts with: 09:00, or today the next full hour. */
+export const suggestedTime = (day: number, now: number) =>
+  new Date(day).setHours(
+    dayOf(day) === dayOf(now) ? new Date(now).getHours() + 1 : DEFAULT_HOUR,
+    0,
+    0,
+    0,
+  );

@@ -1,4 +1,4 @@
-import { GB } from 'chrono-node/en';
+import { casual } from 'chrono-node/en';
 import { add } from 'date-fns/add';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
@@ -35,7 +35,7 @@ const onDay = (day: Date): Period => ({
 });
 
 function readDate(words: string, now: number): Period | null {
-  const [found] = GB.parse(words.replace('the ', ''), new Date(now));
+  const [found] = casual.parse(words.replace('the ', ''), new Date(now));
   if (!found?.start.isCertain('day')) return null;
   const day = startOfDay(found.date());
   if (!found.start.isCertain('year')) {

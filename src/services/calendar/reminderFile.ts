@@ -6,6 +6,7 @@ import { REPEATS, type Reminder, type ReminderInput } from '@/types/calendar';
 import type { NewNote, NoteEdit } from '@/types/library';
 import type { FieldChanges, Note } from '@/types/note';
 import { fail, succeed, type Result } from '@/types/result';
+import { toMarkup } from '../text/toMarkup';
 import { dayOf } from './occurrences';
 import { writtenTiming } from './wording';
 
@@ -71,7 +72,7 @@ const timingLine = (input: ReminderInput) =>
 
 export const reminderNote = (input: ReminderInput, remark = ''): NewNote => ({
   kind: input.type,
-  body: `${input.title}\n${timingLine(input)}\n${remark && `\n${remark}\n`}`,
+  body: `${toMarkup(input.title)}\n${timingLine(input)}\n${remark && `\n${remark}\n`}`,
   fields: timingFields(input),
 });
 
@@ -87,7 +88,7 @@ export function reminderEdit(note: Note, input: ReminderInput): NoteEdit {
   return {
     body:
       opening +
-      (input.title === note.title ? firstLine : input.title) +
+      (input.title === note.title ? firstLine : toMarkup(input.title)) +
       (TIMING_LINE.test(rest) ? rest.replace(TIMING_LINE, line) : `\n${line}${rest}`),
     fields: {
       kind: input.type,

@@ -6,7 +6,7 @@ import type { FieldChanges, Note } from '@/types/note';
 import type { AlarmResponse } from '@/types/notifications';
 import { fail, succeed, type Result } from '@/types/result';
 import type { Core } from '../core';
-import { titleOf } from '../markdown/noteFile';
+import { oneLine } from '../text/toMarkup';
 import { isUnanswered, readAlarmId } from './alarms';
 import { dayOf } from './occurrences';
 import { doneFields, readReminder, reminderEdit, reminderNote, snoozeFields } from './reminderFile';
@@ -16,12 +16,20 @@ export const SNOOZE_MINUTES = { least: 5, most: 120, usual: 10 };
 const LAST_MOMENT = Date.UTC(9999, 0);
 
 function check(input: ReminderInput): Result<ReminderInput, 'title' | 'dueAt'> {
-  const title = input.title.replace(/\s+/g, ' ').trim();
-  if (!titleOf(title)) return fail('title', `Give the ${input.type} a title.`);
+  const title = oneLine(input.title);
+  if (!title) return fail('title', `Give the ${input.type} a title.`);
   const isInRange = input.dueAt > 0 && input.dueAt < LAST_MOMENT;
   return isInRange
     ? succeed({ ...input, title })
     : fail('dueAt', 'Choose a date between 1970 and 9998.');
+}
+
+interface AddOptions {
+  /** Adding twice with one id makes one reminder. */
+  noteId?: string;
+  /** Markdown to go under the time. */
+  remark?: string;
+  askedAt?: number;
 }
 
 export type Reminders = ReturnType<typeof createReminders>;
@@ -61,7 +69,7 @@ export function createReminders(core: Core, schedule: Schedule) {
 
     async add(
       input: ReminderInput,
-      { noteId, remark }: { noteId?: string; remark?: string } = {},
+      { noteId, remark, askedAt }: AddOptions = {},
     ): Promise<Result<Note>> {
       const checked = check(input);
       if (!checked.ok) return checked;
@@ -69,7 +77,7 @@ export function createReminders(core: Core, schedule: Schedule) {
       const saved = await thenSchedule(
         notes.create({ ...reminderNote(checked.value, remark), id: noteId }),
       );
-      if (saved.ok) core.inBackground(schedule.ringIfJustDue(saved.value.id));
+      if (saved.ok) core.inBackground(schedule.ringIfJustDue(saved.value.id, askedAt));
       return saved;
     },
 

@@ -5,6 +5,9 @@ import { createSerial } from '../serial';
 import { isUnanswered, nearestAlarms, readAlarmId, type AlarmName } from './alarms';
 import { remindersAround, remindersWithIds } from './reminderTable';
 
+/** A reminder set for this very minute is already in the past, and must still ring. */
+export const JUST_DUE_MS = millisecondsInMinute;
+
 export type Schedule = ReturnType<typeof createSchedule>;
 
 /** Keeps the phone's notifications in step with the reminders in the index. */
@@ -65,13 +68,10 @@ export function createSchedule({ device, index }: Core) {
     /** With a `noteId` it takes away only that note's alarms, so it is safe on a half-built index. */
     mend: (noteId?: string) => inTurn(() => mend(noteId)),
 
-    /** A reminder set for this very minute is already in the past, and must still ring. */
-    async ringIfJustDue(noteId: string) {
+    /** Rings a reminder that fell due between being asked for and being saved. */
+    async ringIfJustDue(noteId: string, askedAt = clock.now()) {
       const now = clock.now();
-      const [alarm] = nearestAlarms(
-        await remindersWithIds(index, [noteId]),
-        now - millisecondsInMinute,
-      );
+      const [alarm] = nearestAlarms(await remindersWithIds(index, [noteId]), askedAt - JUST_DUE_MS);
       if (alarm && alarm.at <= now && (await areAllowed())) await notifications.schedule(alarm);
     },
 

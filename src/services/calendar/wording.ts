@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import type { ReminderInput, Repeat } from '@/types/calendar';
-import { timeOfDay } from '../text/times';
+import { shortDate, timeOfDay } from '../text/times';
 
 type Timing = Pick<ReminderInput, 'dueAt' | 'repeat'>;
 
@@ -20,6 +20,13 @@ const RHYTHMS = {
 };
 
 export const fullMoment = (time: number) => format(time, "EEEE d MMMM yyyy 'at' HH:mm");
+
+/** `Fri 09:00` in the week ahead, otherwise `12 Mar 09:00`. */
+export function briefMoment(time: number, now: number): string {
+  const days = differenceInCalendarDays(time, now);
+  const day = days > 0 && days < 7 ? format(time, 'EEE') : shortDate(time, now);
+  return `${days === 0 ? 'Today' : day} ${timeOfDay(time)}`;
+}
 
 /** For a note's text, where it has to stay true on any later day. */
 export const writtenTiming = ({ dueAt, repeat }: Timing) =>

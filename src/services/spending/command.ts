@@ -3,6 +3,7 @@ import { findPeriod } from '../calendar/periods';
 import type { Core } from '../core';
 import { READ_ONLY } from '../subscription';
 import { counted } from '../text/counted';
+import { oneLine } from '../text/toMarkup';
 import { moneyText } from './money';
 import { sumPurchases } from './purchaseTable';
 
@@ -16,7 +17,7 @@ const PHRASES = {
 /** "How much did I spend last month at Lidl?" The index does the sum; no model is asked. */
 export function createSpendingCommand({ device, index, folder, subscription }: Core): Command {
   return async (text) => {
-    const [, saidPay, details] = PHRASES.question.exec(text.replace(/\s+/g, ' ').trim()) ?? [];
+    const [, saidPay, details] = PHRASES.question.exec(oneLine(text)) ?? [];
     if (details === undefined) return null;
     const now = device.clock.now();
     const period = findPeriod(details, now);

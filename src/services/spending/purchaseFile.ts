@@ -4,18 +4,16 @@ import type { Note } from '@/types/note';
 import { fail, type Result } from '@/types/result';
 import type { Purchase } from '@/types/spending';
 import { fullMoment } from '../calendar/wording';
+import { toMarkup } from '../text/toMarkup';
 import { amountText, moneyText } from './money';
 import { readPayment } from './payment';
 
-/** Card statements are full of `*` and `#`; in the note's text they must not become markup or links. */
-const withoutMarkup = (text: string) => text.replace(/[\s*`<>[\]#]+/g, ' ').trim();
-
 export function purchaseNote(purchase: Purchase): NewNote {
   const { merchant, currency, paidAt, card } = purchase;
-  const title = `${moneyText(purchase)} at ${withoutMarkup(merchant)}`;
+  const title = `${moneyText(purchase)} at ${toMarkup(merchant)}`;
   return {
     kind: 'purchase',
-    body: `${title}\nPaid on ${fullMoment(paidAt)}${card ? ` with ${withoutMarkup(card)}` : ''}.\n`,
+    body: `${title}\nPaid on ${fullMoment(paidAt)}${card ? ` with ${toMarkup(card)}` : ''}.\n`,
     createdAt: paidAt,
     fields: {
       merchant,

@@ -65,6 +65,16 @@ describe('said on Wednesday 10 March 2027 at 10:00', () => {
     ['to book the hall for 5 June tomorrow', '27-03-11 09:00', 'Book the hall for 5 June'],
     ['about dinner on Friday at 7', '27-03-12 19:00', 'Dinner'],
     ['to renew it on 4 March', '28-03-04 09:00', 'Renew it'],
+    ['to renew it on October 14', '27-10-14 09:00', 'Renew it'],
+    ['to renew it next week on Tuesday', '27-03-16 09:00', 'Renew it'],
+    ['on Friday to buy the evening paper', '27-03-12 09:00', 'Buy the evening paper'],
+    ['to renew it on March 10', '27-03-10 11:00', 'Renew it'],
+    ['a week on Friday to renew it', '27-03-19 09:00', 'Renew it'],
+    ['to wake up at 6', '27-03-11 06:00', 'Wake up'],
+    ['tomorrow 3-4pm to study', '27-03-11 15:00', 'Study'],
+    ['to read John 3:16 tomorrow at 9am', '27-03-11 09:00', 'Read John 3:16'],
+    ['to watch Saturday Night Live tomorrow', '27-03-11 09:00', 'Watch Saturday Night Live'],
+    ['to work out 2*3*4 for [[x]] tomorrow', '27-03-11 09:00', 'Work out 2*3*4 for [[x]]'],
     ['to renew it on 3/4', '27-04-03 09:00', 'Renew it'],
     ['to renew it on the twenty-second of June at 2:15pm', '27-06-22 14:15', 'Renew it'],
     ['to renew it on June the 22nd', '27-06-22 09:00', 'Renew it'],
@@ -81,6 +91,10 @@ describe('said on Wednesday 10 March 2027 at 10:00', () => {
     ['Remember to call Ana tomorrow', 'I’ll remind you tomorrow at 09:00: Call Ana.'],
     ['Please don’t forget to vote on 6 May', 'I’ll remind you on Thursday 6 May at 09:00: Vote.'],
     ['Tomorrow at 4, remind me to vote', 'I’ll remind you tomorrow at 16:00: Vote.'],
+    [
+      'Remind me on Mondays to run',
+      'I’ll remind you every Monday at 09:00, starting on Monday 15 March: Run.',
+    ],
     ['Set a reminder for 5 to vote', 'I’ll remind you today at 17:00: Vote.'],
     [
       'Remind me every day at 8 to take my pills',
@@ -113,12 +127,17 @@ describe('said on Wednesday 10 March 2027 at 10:00', () => {
     'Remind me about the call yesterday',
     'Remember the bins go out on Tuesday',
     'What is my schedule tomorrow',
+    'Remind me Ana’s birthday',
+    'Remember to always lock the door',
   ])('leaves alone: %s', async (words) => expect(await say(words)).toBeNull());
 
-  it.each(['to buy sun cream', 'to renew it on 31 February at 5', 'to call at 25:70 tomorrow'])(
-    'asks when: remind me %s',
-    async (words) =>
-      expect((await say(`Remind me ${words}`)).text).toBe('When should I remind you?'),
+  it.each([
+    'to buy sun cream',
+    'to renew it on 31 February at 5',
+    'to call at 25:70 tomorrow',
+    'to call at 5pm EST',
+  ])('asks when: remind me %s', async (words) =>
+    expect((await say(`Remind me ${words}`)).text).toBe('When should I remind you?'),
   );
 
   it('takes the time, or the task, from the next words', async () => {
@@ -132,6 +151,13 @@ describe('said on Wednesday 10 March 2027 at 10:00', () => {
     expect((await noTask.resume('call Ana', {})).text).toBe(
       'I’ll remind you tomorrow at 09:00: Call Ana.',
     );
+  });
+
+  it('reads a request that waited from when it was said, and rings if that time has come', async () => {
+    const reply = await say('Remind me in an hour to leave', { saidAt: local('2027-03-10T07:00') });
+    await phone.settle();
+    expect(shown(reply.dueAt)).toBe('27-03-10 08:00');
+    expect(phone.device.notifications.shown.getState()).toMatchObject([{ title: 'Leave' }]);
   });
 
   it('sets nothing for a time gone by or a repeat that it lacks', async () => {
@@ -172,6 +198,7 @@ it.each([
   ['in April', '26-04-01', '26-05-01'],
   ['in 2026', '26-01-01', '27-01-01'],
   ['on the 24th of December', '26-12-24', '26-12-25'],
+  ['on February 14', '27-02-14', '27-02-15'],
   ['since Monday', '27-03-08', '27-03-11'],
   ['between 1 February and 3 March', '27-02-01', '27-03-04'],
 ])('finds the period "%s"', (words, start, end) => {

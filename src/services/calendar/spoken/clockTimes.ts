@@ -18,7 +18,7 @@ const AT = '(?:at|by|around|before|^for)(?: about| around)?';
 const START = String.raw`(?<![\w:./$€£])`;
 const MERIDIEM = String.raw`[ .]?[ap]\.? ?m\b\.?|[ap]\b`;
 /** A bare number is an hour only if what it might count does not follow: "at 5 Mill Lane". */
-const NO_NOUN = String.raw`(?![:./-]\d|%)(?= ?(?:$|[^\w ])| (?:to|that|about|and|or|so|with|at|in|on|for|if|I|the|this|next|every|daily|today|tonight|tomorrow|please|${WEEKDAY})\b)`;
+export const NO_NOUN = String.raw`(?![:./-]\d|%)(?= ?(?:$|[^\w ])| (?:to|that|about|and|or|so|with|at|in|on|for|if|I|the|this|next|every|daily|today|tonight|tomorrow|please|${WEEKDAY})\b)`;
 
 function read(hours = '', minutes = '0', meridiem = ''): ClockTime | null {
   const [hour, minute] = [Number(hours), Number(minutes)];
@@ -52,7 +52,11 @@ export const CLOCK_RULES: Rule<ClockTime>[] = [
     phrase`\b(?:from|between) (\d\d?)(?::(\d\d))?(${MERIDIEM})? ?(?:to|until|till|and|[-–]) ?\d\d?(?::\d\d)?(?:${MERIDIEM}|\b${NO_NOUN})`,
     readPlain,
   ],
-  [phrase`${START}(?:a )?(half|quarter|5|10|20|25) (past|after|to) ${THE_HOUR}`, readAround],
+  [
+    phrase`${START}(?<!-)(\d\d?)(?::(\d\d))?(${MERIDIEM})?[-–]\d\d?(?::\d\d)?(?:${MERIDIEM}|(?<=:\d\d))`,
+    readPlain,
+  ],
+  [phrase`${START}(?:a )?(half|quarter|5|10|15|20|25) (past|after|to) ${THE_HOUR}`, readAround],
   [phrase`${START}(\d\d?) min(?:ute)?s? (past|after|to|before) ${THE_HOUR}`, readAround],
   [phrase`\b(half|quarter) (past) (\d\d?)\b`, readAround],
   [

@@ -4,11 +4,13 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { range } from 'es-toolkit/math';
+import { DAY_PART } from './clockTimes';
 import { MONTH, monthNumber, phrase, WEEKDAY, weekdayNumber } from './english';
 import { TAKEN, type Rule, type Utterance } from './utterance';
 
 /** Far enough ahead for "Friday the 31st" and "29 February" to come round. */
 const YEARS_AHEAD = 5;
+const DAY_COMPONENTS = ['day', 'weekday', 'month', 'year'] as const;
 const NTH = '(?:st|nd|rd|th)';
 /** Keeps "the 2nd floor" and "the first draft" from being dates. */
 const NO_NOUN = String.raw`(?![:./-]\w|['’%])(?= ?(?:$|[^\w ])| (?:to|that|about|and|at|with|for|please|I)\b)`;
@@ -68,8 +70,21 @@ const BEFORE_CHRONO: Rule<Date[], Date>[] = [
     ([next], today) => (next ? [11] : [4, 6]).map((count) => addDays(startOfISOWeek(today), count)),
   ],
   [
-    phrase`\b(\d\d?)${NTH} (?:of )?(this|the|next) month\b`,
-    ([day, which], today) => dayOfEach(monthsMeant(today, [which]), Number(day)),
+    phrase`\b(\d\d?)${NTH} (?:day |(?=(?:of )?\w+ month))${OF_MONTH}`,
+    ([day, ...month], today) => dayOfEach(monthsMeant(today, month), Number(day)),
+  ],
+  [
+    phrase`\ba week (?:on|from) (${WEEKDAY})\b`,
+    ([weekday], today) => [addDays(comingWeekday(today, weekdayNumber(weekday)), 7)],
+  ],
+  [
+    phrase`\b(this|next) week,? (?:on )?(${WEEKDAY})\b`,
+    ([which, weekday], today) => {
+      const monday = addDays(startOfISOWeek(today), which === 'next' ? 7 : 0);
+      return range(7)
+        .map((count) => addDays(monday, count))
+        .filter(fallsOn(weekday));
+    },
   ],
   [
     phrase`\b(next|this) month,? (?:on )?the (\d\d?)${NTH}\b`,
@@ -109,10 +124,19 @@ const PLAIN_WORD = new RegExp(
   'gi',
 );
 
+/** The time has been taken already, so chrono-node must not swallow another: "John 3:16 tomorrow". */
+const OTHER_TIME = new RegExp(String.raw`\b(?:\d\d?:\d\d|\d\d? ?[ap]m|${DAY_PART})\b`, 'gi');
+
+const hide = (words: string) => '_'.repeat(words.length);
+
+const comingWeekday = (today: Date, weekday: number) =>
+  addDays(today, (weekday - today.getDay() + 7) % 7);
+
 function namesADay({ text, index, start }: ParsedResult, words: string, today: Date): boolean {
   const before = words.slice(0, index);
-  // A length of time, or a name such as April.
-  if (/^(?:for\b|now$)/i.test(text)) return false;
+  if (!DAY_COMPONENTS.some((component) => start.isCertain(component))) return false;
+  // "For two days", "two days before the trip", or a name such as April.
+  if (/^for\b|^now$|\b(?:before|after)$/i.test(text)) return false;
   if (phrase`^${MONTH}$`.test(text)) return /\b(?:in|by|next) $|^$/i.test(before);
   // "Friday’s report", "last week".
   if (/^['’]s/.test(words.slice(index + text.length))) return false;
@@ -126,7 +150,7 @@ function daysMeant({ text, start }: ParsedResult, today: Date): Date[] {
   const isBareWeekday =
     start.isCertain('weekday') && !start.isCertain('day') && !/next/i.test(text);
   if (!isBareWeekday) return [day];
-  const coming = addDays(today, (day.getDay() - today.getDay() + 7) % 7);
+  const coming = comingWeekday(today, day.getDay());
   return [coming, addDays(coming, 7)];
 }
 
@@ -136,8 +160,9 @@ export function takeDays(utterance: Utterance, now: number, language: string): D
   const ruled = utterance.takeFirst(BEFORE_CHRONO, today);
   if (ruled) return ruled;
 
-  const words = utterance.text().replace(PLAIN_WORD, (word) => '_'.repeat(word.length));
-  const chrono = /-(?:US|PH)\b/i.test(language) ? casual : GB;
+  const words = utterance.text().replace(PLAIN_WORD, hide).replace(OTHER_TIME, hide);
+  // The day-first parser is for "3/4" only: it reads "October 14" as a month of 2014.
+  const chrono = /\d[./-]\d/.test(words) && !/-(?:US|PH)\b/i.test(language) ? GB : casual;
   const found = chrono
     .parse(words, new Date(now))
     .filter((result) => namesADay(result, words, today));

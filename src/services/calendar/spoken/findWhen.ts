@@ -3,16 +3,18 @@ import { addDays } from 'date-fns/addDays';
 import { isSameDay } from 'date-fns/isSameDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import type { Repeat } from '@/types/calendar';
+import { DEFAULT_HOUR } from '../occurrences';
 import {
   CLOCK_RULES,
   DAY_PART,
   DAY_PARTS,
   likelyHours,
+  NO_NOUN,
   type ClockTime,
   type DayPart,
 } from './clockTimes';
 import { takeDays } from './days';
-import { MONTH, phrase, WEEKDAY } from './english';
+import { FULL_WEEKDAY, MONTH, phrase, WEEKDAY } from './english';
 import { openUtterance, TAKEN, type Rule } from './utterance';
 
 export interface When {
@@ -25,15 +27,21 @@ export interface When {
   rest: string;
 }
 
-const DEFAULT_HOUR = 9;
-const EVENING_PLANS = /\b(?:dinner|supper|drinks|party|concert|cinema|bed)\b/i;
+/** Words that settle a bare hour. */
+const HINTS: [RegExp, DayPart][] = [
+  [/\b(?:dinner|supper|drinks|party|concert|cinema|to bed)\b/i, 'evening'],
+  [/\b(?:wake|get up|breakfast)\b/i, 'morning'],
+];
 /** What is left of a date or time that does not exist: "31 February", "25:70". */
 const MISREAD = phrase`\b\d\d?(?:st|nd|rd|th)? (?:of )?(?!may\b)${MONTH}\b|\b${MONTH} \d\d?(?!\d)|\bat \d\d:\d\d`;
+
+const OTHER_ZONE = new RegExp(`${TAKEN} (?:UTC|GMT|BST|CES?T|[ECMP][SD]T)\\b`);
 
 const REPEAT_RULES: Rule<Repeat>[] = [
   [phrase`\b(?:every|each) ?day\b|\b(?:every|each)(?= (?:${DAY_PART})\b)`, () => 'daily'],
   [phrase`\b(?:every|each|once a) week\b|\b(?:every|each)(?= ${WEEKDAY}\b)`, () => 'weekly'],
   [phrase`\b(?:of )?(?:every|each|once a) month\b`, () => 'monthly'],
+  [phrase`(?<=(?:^|\bon )${FULL_WEEKDAY})s\b`, () => 'weekly'],
   // Not "the weekly report".
   [
     phrase`\b(daily|weekly|monthly)\b(?= ?(?:$|[^\w ])| (?:at|on|to|from|starting)\b)`,
@@ -76,7 +84,7 @@ const PART_RULES: Rule<{ part: DayPart; isToday: boolean }>[] = [
     ([part = 'night']) => ({ part: part as DayPart, isToday: true }),
   ],
   [
-    phrase`(?:\b(?:in the|at) |(?<=^|(?:${WEEKDAY}|tomorrow|today|${TAKEN}),? ))(${DAY_PART})s?\b(?!['’])`,
+    phrase`(?:\b(?:in the|at) |(?<=^|(?:tomorrow|today|${TAKEN}),? )|(?<=${WEEKDAY},? )(?=\w+\b${NO_NOUN}))(${DAY_PART})s?\b(?!['’])`,
     ([part]) => ({ part: part as DayPart, isToday: false }),
   ],
 ];
@@ -87,8 +95,6 @@ const END_OF_DAY: Rule<ClockTime> = [
 ];
 
 const timeOn = (day: Date, hour: number, minute = 0) => new Date(day).setHours(hour, minute, 0, 0);
-
-export const tomorrowMorning = (now: number) => timeOn(addDays(now, 1), DEFAULT_HOUR);
 
 /** The next moment that some English words name, in the phone's time zone. */
 export function findWhen(text: string, now: number, language: string): When | null {
@@ -107,19 +113,25 @@ export function findWhen(text: string, now: number, language: string): When | nu
   if ((!named || !clock) && MISREAD.test(rest) && !(named && findWhen(rest, now, language)))
     return null;
 
+  if (OTHER_ZONE.test(utterance.text())) return null;
+
   const days = named ?? [today, addDays(today, 1)];
   const hours = clock
-    ? likelyHours(clock, part ?? (EVENING_PLANS.test(rest) ? 'evening' : null))
+    ? likelyHours(clock, part ?? HINTS.find(([words]) => words.test(rest))?.[1] ?? null)
     : [part ? DAY_PARTS[part] : DEFAULT_HOUR];
   // "At 8", said at ten in the morning, is this evening. "Every day at 8" and "Friday at 8" are not.
   const mayBeEvening = repeat === 'none' && (!named || named.length === 1);
   const times = days.flatMap((day) =>
     hours.slice(0, mayBeEvening ? 2 : 1).map((hour) => timeOn(day, hour, clock?.minute)),
   );
-  // "Today" or "tonight", said after its usual hour, is the next full hour.
-  if (!clock && days.some((day) => isSameDay(day, now))) {
-    times.push(Math.min(timeOn(today, new Date(now).getHours() + 1), timeOn(today, 23, 59)));
-  }
-  const dueAt = times.find((time) => time > now) ?? times[0];
+  const next = times.find((time) => time > now);
+  // "Tonight" or today's date, said after its usual hour, is the next full hour.
+  const isTodayMeant =
+    !clock &&
+    repeat === 'none' &&
+    days.some((day) => isSameDay(day, now)) &&
+    (next ?? Infinity) > addDays(today, 8).getTime();
+  const nextHour = Math.min(timeOn(today, new Date(now).getHours() + 1), timeOn(today, 23, 59));
+  const dueAt = isTodayMeant ? nextHour : (next ?? times[0]);
   return dueAt === undefined ? null : { dueAt, repeat, hasDay: named !== null, rest };
 }

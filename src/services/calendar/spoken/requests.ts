@@ -20,9 +20,10 @@ export const REQUESTS: RequestPhrase[] = [
     type: 'reminder',
     needsTime: true,
   },
-  { pattern: phrase`${POLITELY}remind me\b[:,]?(.*)`, type: 'reminder' },
+  { pattern: phrase`${POLITELY}remind me\b(\W*$|:.*|.* (?:to|that) .*)`, type: 'reminder' },
+  { pattern: phrase`${POLITELY}remind me,? (.*)`, type: 'reminder', needsTime: true },
   {
-    pattern: phrase`${POLITELY}(?:remember|(?:don['’]?t|do not) (?:let me )?forget) (to .*)`,
+    pattern: phrase`${POLITELY}(?:remember|(?:don['’]?t|do not) (?:let me )?forget) (to (?!always|never).*)`,
     type: 'reminder',
   },
   { pattern: phrase`${POLITELY}${MAKE} reminder\b[:,]?(.*)`, type: 'reminder' },
@@ -51,10 +52,10 @@ export const ASKS_TO_RECALL = phrase`\bremind me[:,]? (?:of |about )?${QUESTION}
 /** "What did I do today?" names a day, but is no answer to "When?". */
 export const NEW_SUBJECT = phrase`${POLITELY}(?!(?:how|what) about)(?:${QUESTION}|(?:did|is|was|remind|remember)\b)`;
 
-export const UNSUPPORTED_REPEAT = phrase`\b(?:every|each) (?:other|weekday|weekend|working day|year|hour|minute|fortnight|quarter|(?:\d+|two|three|four|five|six|ten|few|second) (?:minute|hour|day|week|month|year)s?|(?:first|second|third|fourth|last) ${FULL_WEEKDAY}|${FULL_WEEKDAY}(?:,| and| to) ${FULL_WEEKDAY})\b|${FULL_WEEKDAY} of (?:every|each) month`;
+export const UNSUPPORTED_REPEAT = phrase`\b(?:every|each) (?:other|weekday|weekend|working day|year|hour|minute|fortnight|quarter|(?:\d+|two|three|four|five|six|ten|few|second) (?:minute|hour|day|week|month|year)s?|(?:first|second|third|fourth|last) ${FULL_WEEKDAY}|${FULL_WEEKDAY}(?:,| and| to) ${FULL_WEEKDAY})\b|${FULL_WEEKDAY} of (?:every|each) month|\bweek(?:day|end)s\b`;
 
 /** In "remind me tomorrow to book a table for Friday", this word ends the time. */
 export const TASK_START = / (?=(?:to|that|about) )/gi;
 
 export const AROUND_TITLE =
-  /^[\s,:.–-]*(?:(?:to|that|about|of|for|called)\b[\s,:]*)?|[\s,]*(?:\bplease)?[\s,.?!]*$/gi;
+  /^[\s,:.–-]*(?:(?:to|that|about|of|for|called)\b[\s,:]*)?|(?: is| are)?[\s,]*(?:\bplease)?[\s,.?!]*$/gi;

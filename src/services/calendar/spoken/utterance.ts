@@ -1,3 +1,4 @@
+import { oneLine } from '../../text/toMarkup';
 import { NUMBER_IN_WORDS, toFigures } from './english';
 
 /** Stands where words have been taken, so that their neighbours do not read as one phrase. */
@@ -19,7 +20,7 @@ export type Rule<Value, Context = void> = [
 
 /** Rules read the words with numbers as figures and take what they understand; the rest stays as it was said. */
 export function openUtterance(words: string) {
-  const said = words.replace(/\s+/g, ' ').trim();
+  const said = oneLine(words);
   // What each character of `text` stands for in `said`.
   const sources = said.split('');
   let shrinkage = 0;
