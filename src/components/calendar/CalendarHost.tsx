@@ -1,3 +1,16 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '@/store/context';
+
+/** Opens the screen of a tapped notification, also one that was tapped before the app was unlocked. */
 export function CalendarHost() {
+  const { notifications } = useServices().device;
+  const { route } = useStore(notifications.tapped);
+  useEffect(() => {
+    if (!route) return;
+    notifications.clearTapped();
+    router.navigate(route);
+  }, [notifications, route]);
   return null;
 }
