@@ -44,7 +44,7 @@ export default function CalendarScreen() {
         }
       />
       <ScreenBody>
-        <Segmented label="View" options={VIEWS} value={view} onChange={setView} />
+        <Segmented<CalendarView> label="View" options={VIEWS} value={view} onChange={setView} />
         <PeriodBar {...{ view, chosen, now }} onChoose={setPicked} />
         <DayGrid {...{ span, byDay, chosen, now }} onChoose={setPicked} />
         {Object.keys(byDay).length > 0 && <AlarmBanner />}

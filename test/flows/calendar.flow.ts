@@ -80,3 +80,16 @@ test('a tapped notification opens its reminder, and a lapsed subscription change
   await app.phone.getByRole('checkbox', { name: 'Done: Stretch' }).click();
   await expect(app.button('Restore')).toBeVisible();
 });
+
+test('a notification tapped while the app is closed opens its note', async ({ app }) => {
+  await app.start();
+  const { id } = await app.save('Gate code\nIt is 7781');
+  await app.page.evaluate(
+    (route) => localStorage.setItem('tappedNotice', JSON.stringify({ route })),
+    `/note/${id}`,
+  );
+  await app.restart();
+  await expect(app.text('It is 7781')).toBeVisible();
+  await app.button('Back').click();
+  await expect(app.phone.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+});

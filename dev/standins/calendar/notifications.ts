@@ -1,5 +1,4 @@
 import { partition } from 'es-toolkit/array';
-import { createStore } from 'zustand/vanilla';
 import type { Alarm, AlarmResponse, Notice, Notifications } from '@/types/notifications';
 import type { BaseStandIns } from '../base';
 
@@ -10,7 +9,7 @@ export function createNotifications({ keep, clock, permissions }: BaseStandIns) 
   const shown = keep<(Notice | Alarm)[]>('shownNotices', []);
   const waiting = keep<Alarm[]>('waitingAlarms', []);
   const exactAlarms = keep('exactAlarms', { areAllowed: true });
-  const tapped = createStore<{ route: string | null }>(() => ({ route: null }));
+  const tapped = keep<{ route: string | null }>('tappedNotice', { route: null });
   let respond: ((response: AlarmResponse) => Promise<unknown>) | undefined;
   let cancelTimer: (() => void) | undefined;
 

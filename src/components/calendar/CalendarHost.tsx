@@ -10,6 +10,8 @@ export function CalendarHost() {
   useEffect(() => {
     if (!route) return;
     notifications.clearTapped();
+    // Otherwise a tab's route would stack a second set of tabs on an open note.
+    if (router.canDismiss()) router.dismissAll();
     router.navigate(route);
   }, [notifications, route]);
   return null;

@@ -13,7 +13,8 @@ export function purchaseNote(purchase: Purchase): NewNote {
   const title = `${moneyText(purchase)} at ${toMarkup(merchant)}`;
   return {
     kind: 'purchase',
-    body: `${title}\nPaid on ${fullMoment(paidAt)}${card ? ` with ${toMarkup(card)}` : ''}.\n`,
+    // The card is left out, or it would become the graph's largest hub.
+    body: `${title}\nPaid on ${fullMoment(paidAt)}.\n`,
     createdAt: paidAt,
     fields: {
       merchant,

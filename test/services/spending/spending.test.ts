@@ -132,7 +132,7 @@ describe('a payment', () => {
     must(await spending.logPayment(payment));
     expect(first).toMatchObject({
       title: '3.10 EUR at SQ *CAFE* [[1]] kind: x',
-      snippet: 'Paid on Wednesday 10 March 2027 at 10:00 with Visa.',
+      snippet: 'Paid on Wednesday 10 March 2027 at 10:00.',
     });
     expect(await spending.list(9)).toMatchObject([
       { mayBeDouble: true },
