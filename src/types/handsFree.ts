@@ -40,9 +40,4 @@ export interface HandsFreeDevice {
 
 export const VOICE_PURPOSES = ['ask', 'remember'] as const;
 
-export interface VoiceSheetRequest {
-  purpose: (typeof VOICE_PURPOSES)[number];
-  draft: string;
-  /** Only the app's own shortcuts may start the microphone, never a link. */
-  listensAtOnce: boolean;
-}
+export type VoicePurpose = (typeof VOICE_PURPOSES)[number];

@@ -1,11 +1,10 @@
-import { createStore } from 'zustand/vanilla';
-import type { ShownListening, VoiceSheetRequest } from '@/types/handsFree';
+import type { ShownListening } from '@/types/handsFree';
 import type { ListenState } from '@/types/listen';
-import type { Watchable } from '@/types/signal';
 import type { Core } from '../core';
 import { serveRequests } from './inbox';
 import { createPaymentSwitch } from './paymentReceiver';
 import { createPerformer, type Uses } from './perform';
+import { createVoiceSheet } from './voiceSheet';
 
 /** While Listen starts or stops, what is shown stays as it was. */
 const SHOWN: Partial<Record<ListenState['phase'], ShownListening>> = {
@@ -15,16 +14,12 @@ const SHOWN: Partial<Record<ListenState['phase'], ShownListening>> = {
   interrupted: 'paused',
 };
 
-type OpenSheet = (VoiceSheetRequest & { id: string }) | null;
-
 export type HandsFree = ReturnType<typeof createHandsFree>;
 
 /** What reaches the app without a screen: Siri, the lock screen, shortcuts and automations. */
 export function createHandsFree(core: Core, uses: Uses) {
   const { device } = core;
-  const sheet = createStore<OpenSheet>(() => null);
-  const open = (request: VoiceSheetRequest) =>
-    sheet.setState({ ...request, id: device.newId() }, true);
+  const voiceSheet = createVoiceSheet(core);
 
   function show({ phase, elapsedMs }: ListenState) {
     const shown = SHOWN[phase];
@@ -34,14 +29,10 @@ export function createHandsFree(core: Core, uses: Uses) {
   uses.listen.state.subscribe((now, before) => now.phase !== before.phase && show(now));
   // Clears a timer left running on the lock screen by an app that was killed.
   show(uses.listen.state.getState());
-  serveRequests(core, createPerformer(core, uses, open));
+  serveRequests(core, createPerformer(core, uses, voiceSheet.openListening));
 
   return {
     paymentReceiver: device.paymentReceiver && createPaymentSwitch(core, device.paymentReceiver),
-    voiceSheet: {
-      state: sheet as Watchable<OpenSheet>,
-      open,
-      close: () => sheet.setState(null, true),
-    },
+    voiceSheet,
   };
 }

@@ -17,5 +17,7 @@ export function routeForLink(link: string): string | null {
   if (!DRAFTS.test(path)) return SCREENS.test(path) ? `/${path}` : null;
   const text = new URLSearchParams(query).get('text');
   if (!text) return `/${path}`;
-  return text.length > MAX_DRAFT_LENGTH ? null : `/${path}?text=${encodeURIComponent(text)}`;
+  if (text.length > MAX_DRAFT_LENGTH) return null;
+  // The router decodes a parameter twice, which would turn a web address's `%20` into a space.
+  return `/${path}?text=${encodeURIComponent(text.replaceAll('%', '%25'))}`;
 }

@@ -1,5 +1,5 @@
 import type { Assistant, Reply } from '@/types/assistant';
-import type { HandsFreeReply, VoiceSheetRequest } from '@/types/handsFree';
+import type { HandsFreeReply, VoicePurpose } from '@/types/handsFree';
 import { fail, type Failure, type Result } from '@/types/result';
 import type { Calendar } from '../calendar';
 import type { Core } from '../core';
@@ -49,7 +49,7 @@ const outcomeOf = ({ failure, resume, text, fact, answer }: Reply): Outcome =>
 export function createPerformer(
   { device, subscription }: Core,
   { assistant, listen, calendar, spending, lock }: Uses,
-  openSheet: (request: VoiceSheetRequest) => void,
+  openVoiceSheet: (purpose: VoicePurpose) => void,
 ) {
   async function reading(answer: () => Promise<Outcome>): Promise<Outcome> {
     if (!subscription.isActive()) return READ_ONLY;
@@ -118,7 +118,7 @@ export function createPerformer(
         return replyOf('done', '');
 
       case 'talk':
-        openSheet({ purpose: request.purpose, draft: '', listensAtOnce: true });
+        openVoiceSheet(request.purpose);
         return replyOf('done', '');
     }
   };
