@@ -1,7 +1,7 @@
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { runExpo } from './support/project';
 
 const EXPORT_PATIENCE_MS = 15 * 60_000;
@@ -14,8 +14,9 @@ beforeAll(async () => {
   const hasCompiler = process.platform !== 'linux' || process.arch === 'x64';
   const flags = ['--source-maps', ...(hasCompiler ? [] : ['--no-bytecode'])];
   await runExpo('cli', ['export', '--output-dir', folder, ...flags]);
-  return () => rmSync(folder, { recursive: true });
 }, EXPORT_PATIENCE_MS);
+
+afterAll(() => rmSync(folder, { recursive: true, force: true }));
 
 test.each(['ios', 'android'])('the %s bundle holds the app and no dev tooling', (platform) => {
   const bundles = join(folder, '_expo/static/js', platform);
