@@ -17,6 +17,7 @@ export type ListenNotice =
   | 'silence'
   | 'interrupted'
   | 'cannotResume'
+  | 'recogniserStalled'
   | 'recogniserTookMicrophone'
   | 'callSilent'
   | 'callEnded'

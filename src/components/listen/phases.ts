@@ -8,10 +8,10 @@ interface PhaseLook {
 }
 
 export const PHASE_LOOKS: Record<ListenState['phase'], PhaseLook> = {
-  idle: { mood: 'resting', word: 'Ready', status: 'Ready when you are' },
+  idle: { mood: 'resting', word: 'Ready', status: 'Ready' },
   starting: { mood: 'working', word: 'Starting', status: 'Starting…' },
   recording: { mood: 'listening', word: 'Listening', status: 'Saving as you go' },
-  paused: { mood: 'resting', word: 'Paused', status: 'Not recording' },
-  interrupted: { mood: 'working', word: 'Interrupted', status: 'Not recording' },
+  paused: { mood: 'resting', word: 'Paused', status: 'On hold' },
+  interrupted: { mood: 'working', word: 'Interrupted', status: 'On hold' },
   stopping: { mood: 'working', word: 'Saving', status: 'Saving…' },
 };

@@ -14,7 +14,7 @@ const MOST_LOST_IN_A_ROW = 2;
 export const LOST_PHRASE = 'A few seconds here could not be transcribed.';
 export const RECOGNISER_FAILED = fail(
   'failed',
-  'Speech recognition stopped working. The audio is safe: try again, or restart the phone first.',
+  'Speech recognition stopped working. The audio is safe. Check that dictation is on in the phone’s settings, and try again.',
 );
 
 export interface Step {

@@ -4,7 +4,6 @@ import { mediaFolderOf } from '../notes/media';
 import {
   BYTES_PER_SAMPLE,
   encodeWav,
-  joinSamples,
   toBytes,
   toSamples,
   WAV_HEADER_BYTES,
@@ -58,15 +57,17 @@ export async function sealChunks(files: AppFiles, folder: string): Promise<numbe
   return paths.length * CHUNK_MS + Math.floor(sampleCount / SAMPLES_PER_MS);
 }
 
+/** What a power cut took from the end of a chunk reads as silence, so later moments stay put. */
 export async function readSpan(files: AppFiles, folder: string, { startMs, endMs }: Span) {
-  const pieces: Int16Array[] = [];
+  const samples = new Int16Array((endMs - startMs) * SAMPLES_PER_MS);
   const bytesIn = (ms: number) => ms * SAMPLES_PER_MS * BYTES_PER_SAMPLE;
   for (let at = startMs; at < endMs;) {
     const within = at % CHUNK_MS;
     const lengthMs = Math.min(CHUNK_MS - within, endMs - at);
     const range = { offset: WAV_HEADER_BYTES + bytesIn(within), length: bytesIn(lengthMs) };
-    pieces.push(toSamples(await files.read(chunkPath(folder, Math.floor(at / CHUNK_MS)), range)));
+    const bytes = await files.read(chunkPath(folder, Math.floor(at / CHUNK_MS)), range);
+    samples.set(toSamples(bytes), (at - startMs) * SAMPLES_PER_MS);
     at += lengthMs;
   }
-  return joinSamples(pieces);
+  return samples;
 }

@@ -29,7 +29,7 @@ interface StoredRecording {
   createdAt?: number;
 }
 
-/** Holds an imported file until its sound is safe in the meeting's own recording. */
+/** Holds an imported file until its sound is safe in the meeting's chunks. */
 export const importFolderOf = (meetingId: string) => `${mediaFolderOf(meetingId)}/imported`;
 
 /** iOS tells a file's format by this. */
@@ -88,7 +88,7 @@ export function createImporting(parts: ListenParts) {
       const decoded = await decodeToChunks(device, path, folder, { signal });
       if (!decoded.ok) return decoded.reason === 'soundless' ? succeed('') : decoded;
       const vocabulary = { language: speech.language.getState(), hints: await parts.names.hints() };
-      const usable = await speech.check(vocabulary.language);
+      const usable = await speech.checkUnasked(vocabulary.language);
       if (!usable.ok) return usable;
       const onReached = (ms: number) => onProgress?.(ms / decoded.value);
       const texts: string[] = [];

@@ -25,7 +25,7 @@ export function createListen(
   core.queue.register(createCompressJob(parts));
 
   const launchedAt = clock.now();
-  core.afterLaunch(speech.adoptNearestLanguage);
+
   core.afterLaunch(async () => {
     for (const { path, modifiedAt } of await files.list(SCRATCH_FOLDER)) {
       if (modifiedAt < launchedAt) await files.remove(path);

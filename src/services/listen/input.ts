@@ -1,5 +1,6 @@
 import type { LiveSource, MicrophoneEvent, SystemAudioEvent } from '@/types/listen';
 import { fail, succeed, type Result } from '@/types/result';
+import type { Unsubscribe } from '@/types/signal';
 import { onComingToFront } from '../lifecycle';
 import { createSerial } from '../serial';
 import { createCallAudio } from './callAudio';
@@ -7,6 +8,8 @@ import type { ListenParts } from './parts';
 
 /** If the microphone is back this soon after stopping the recogniser, the recogniser had it. */
 const BLAME_WITHIN_MS = 2000;
+/** A stream can also just stop, with no word from the system. */
+const STALLED_AFTER_MS = 2000;
 
 const BUSY = fail(
   'busy',
@@ -32,6 +35,7 @@ export function createInput(
   let call: ReturnType<typeof createCallAudio> | null = null;
   let lost: { at: number; mayBeRecogniser: boolean } | null = null;
   let isOpen = false;
+  let cancelStallTimer: Unsubscribe | undefined;
 
   function announce() {
     const isSuspected = !call && lost?.mayBeRecogniser === true;
@@ -71,7 +75,13 @@ export function createInput(
       return BUSY;
     });
 
+  function expectAudio() {
+    cancelStallTimer?.();
+    cancelStallTimer = clock.after(STALLED_AFTER_MS, () => lost ?? core.inBackground(reopen()));
+  }
+
   function onMicrophone(event: MicrophoneEvent) {
+    expectAudio();
     if (event.type === 'interrupted') loseMicrophone();
     else if (event.type === 'stopRequested') listener.onStopRequest();
     else if (event.type !== 'audio') core.inBackground(reopen());
@@ -116,6 +126,7 @@ export function createInput(
       inTurn(async (): Promise<Result<void, 'busy' | 'declined'>> => {
         if (source === 'systemAudio' && !(await joinCall())) return DECLINED;
         isOpen = await microphone.open(onMicrophone, { besideOtherApps: call !== null });
+        expectAudio();
         return isOpen ? succeed(undefined) : BUSY;
       }),
 
@@ -130,6 +141,7 @@ export function createInput(
       inTurn(async () => {
         isOpen = false;
         stopWatching();
+        cancelStallTimer?.();
         await Promise.allSettled([leaveCall(), microphone.close()]);
         recognition.isBarred = false;
       }),

@@ -10,6 +10,7 @@ import { NOT_HEARD, type Vocabulary } from './recognition';
 const PROVISIONAL_STEP_MS = 1500;
 /** After this a phrase waits for the app to come to the front again, or for Stop. */
 const MOST_TRIES = 3;
+const RECENT_PHRASES = 4;
 
 interface Waiting extends Span {
   tries: number;
@@ -19,7 +20,7 @@ interface Waiting extends Span {
 
 /** Recognises a recording's phrases as they are cut, reading each from the saved audio. */
 export function createLiveTranscript(
-  { core, device, speech, names, recognition, liveText, viewers }: ListenParts,
+  { core, device, speech, names, recognition, liveText, viewers, notices }: ListenParts,
   folder: string,
   cutter: PhraseCutter,
 ) {
@@ -49,10 +50,16 @@ export function createLiveTranscript(
 
   async function settle(phrase: Waiting, wanted: Vocabulary) {
     const heard = await hear(phrase.tries++ === 0 ? 'live' : 'backlog', phrase, wanted);
-    if (!heard?.isWhole || !waiting.includes(phrase)) return;
+    if (!heard || !waiting.includes(phrase)) return;
+    if (heard.isWhole) accept(phrase, heard.text);
+    else if (phrase.tries >= MOST_TRIES) notices.raise('recogniserStalled');
+  }
+
+  function accept(phrase: Waiting, text: string) {
+    notices.clear('recogniserStalled');
     waiting = waiting.filter((other) => other !== phrase);
     const { lines, provisional } = liveText.getState();
-    const line = toLine(phrase, heard.text);
+    const line = toLine(phrase, text);
     const at = lines.findLastIndex(({ startMs }) => startMs < line.startMs) + 1;
     if (line.text) lastSpeechMs = Math.max(lastSpeechMs, line.endMs);
     liveText.setState({
@@ -75,9 +82,11 @@ export function createLiveTranscript(
 
   const work = coalesce(async () => {
     while (vocabulary && !isOver && !recognition.isBarred) {
-      // The newest first, so that catching up never holds back what is being said.
-      const fresh = waiting.at(-1)?.tries === 0 ? waiting.at(-1) : undefined;
-      const open = fresh?.place === phrases.length - 1 ? null : dueForPreview();
+      // Catching up on older phrases never holds back what is being said.
+      const fresh = waiting
+        .slice(-RECENT_PHRASES)
+        .find(({ tries, place }) => tries === 0 && place >= phrases.length - RECENT_PHRASES);
+      const open = fresh ? null : dueForPreview();
       const next = fresh ?? waiting.find(({ tries }) => tries < (inFront() ? MOST_TRIES : 1));
       if (open) await preview(open, vocabulary);
       else if (next) await settle(next, vocabulary);

@@ -9,11 +9,15 @@ export const NOTICE_WORDS: Record<ListenNotice, { title: string; body: string }>
   },
   interrupted: {
     title: 'Listen is paused',
-    body: 'A call or another app has the microphone. If Listen does not resume afterwards, open it.',
+    body: 'A call or another app has the microphone. Listen resumes once it is free, or when you next open Starkept.',
   },
   cannotResume: {
     title: 'Listen could not resume',
     body: 'The microphone could not be taken back. Tap Resume in Listen once it is free.',
+  },
+  recogniserStalled: {
+    title: 'The live transcript has stalled',
+    body: 'The audio is safe, and the missing words will be filled in from it.',
   },
   recogniserTookMicrophone: {
     title: 'No live transcript on this phone',

@@ -115,7 +115,7 @@ export function createRecording(
     async begin(from: LiveSource) {
       const opened = await input.open(from);
       if (!opened.ok) return opened;
-      await speech.adoptNearestLanguage();
+
       const { facts } = snapshot(LONGEST_RECORDING_MS);
       const meeting = { ...facts, stage: 'recording', audioPath: folder } as const;
       const created = await parts.meetings.create(meeting, { id, underWay: true });

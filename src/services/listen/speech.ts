@@ -20,7 +20,7 @@ const DENIED = {
 export type Speech = ReturnType<typeof createSpeech>;
 
 /** The speech language, and whether this phone can recognise it with no server. */
-export function createSpeech({ device, settings, queue }: Core) {
+export function createSpeech({ device, settings, queue, afterLaunch, inBackground }: Core) {
   const { recogniser, permissions, lifecycle, clock } = device;
   const language = settings.define('speechLanguage', z.string().min(2), device.locale().language);
   /** Fires when a language or a permission may have arrived. */
@@ -54,6 +54,10 @@ export function createSpeech({ device, settings, queue }: Core) {
     if (nearest && language.getState() === wanted) await language.set(nearest.tag);
   }
 
+  afterLaunch(adoptNearestLanguage);
+  // A wipe puts the phone's own locale back.
+  language.subscribe(() => inBackground(adoptNearestLanguage()));
+
   async function check(tag = language.getState()): Promise<SpeechCheck> {
     // The recogniser wants the microphone's permission even to read a file.
     for (const name of ['microphone', 'speech'] as const) {
@@ -80,6 +84,12 @@ export function createSpeech({ device, settings, queue }: Core) {
       if ((await permissions.check(name)) === 'denied') return DENIED[name];
     }
     return checkLanguage(tag);
+  }
+
+  /** As `check`, for work that the user did not just start: a refusal is not asked about again. */
+  async function checkUnasked(tag: string) {
+    const seen = await peek(tag);
+    return seen.ok ? check(tag) : seen;
   }
 
   function onArrival() {
@@ -119,5 +129,5 @@ export function createSpeech({ device, settings, queue }: Core) {
       );
   }
 
-  return { language, changed, allow, adoptNearestLanguage, check, peek, download, listLanguages };
+  return { language, changed, allow, check, checkUnasked, peek, download, listLanguages };
 }

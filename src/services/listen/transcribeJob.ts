@@ -8,6 +8,7 @@ import { stageOf } from '../meetings/file/facts';
 import { hearNextStep, RECOGNISER_FAILED } from './backlog';
 import { chunkFolderOf, isChunkFolder, sealChunks } from './chunks';
 import { decodeToChunks } from './decoding';
+import { importFolderOf } from './importing';
 import { withLines } from './lines';
 import type { ListenParts } from './parts';
 import { mayBeOnAnotherPhone, outcomeOf } from './recovery';
@@ -42,17 +43,20 @@ export function createTranscribeJob(parts: ListenParts): JobKind {
     const work = { signal: context.signal, onProgress: reporter(context, 'Reading the audio…') };
     const decoded = await decodeToChunks(device, path, audioPath, work);
     if (context.signal.aborted) return 'done';
-    return decoded.ok ? save(id, () => ({ audioPath, durationMs: decoded.value })) : decoded;
+    if (decoded.ok) return save(id, () => ({ audioPath, durationMs: decoded.value }));
+    // A phone may take its decoder from an app in the background, which is no fault of the file.
+    return device.lifecycle.getState().inFront ? decoded : 'later';
   }
 
   async function transcribe(note: Note, meeting: Meeting, folder: string, context: JobContext) {
     const durationMs = await sealChunks(device.files, folder);
     if (durationMs === 0) return goOnWithoutAudio(note, meeting);
+    await device.files.remove(importFolderOf(note.id));
     const { language } = meeting;
     const unheard = sortBy(meeting.unheard, ['startMs'])
       .map(({ startMs, endMs }) => ({ startMs, endMs: Math.min(endMs, durationMs) }))
       .filter(({ startMs, endMs }) => endMs > startMs);
-    if (unheard.length > 0 && !(await speech.check(language)).ok) return 'later';
+    if (unheard.length > 0 && !(await speech.checkUnasked(language)).ok) return 'later';
 
     const report = reporter(context, 'Transcribing…');
     const onReached = (ms: number) => report(1 - lengthAfter(ms, unheard) / durationMs);

@@ -132,3 +132,16 @@ test.each([
   await phone.returnToApp();
   expect(await phone.mediaFiles()).toEqual(['recording.m4a']);
 });
+
+test('audio deleted while it is being compressed does not come back', async () => {
+  const phone = await startRecording();
+  const { audioCodec, files } = phone.device;
+  audioCodec.compress = async ([chunk], path) => {
+    const bytes = await files.read(chunk);
+    must(await phone.services.meetings.deleteAudio(phone.id));
+    await files.write(path, bytes);
+  };
+  await phone.talk([SCRIPT[0]]);
+  expect((await phone.stop()).audioPath).toBeNull();
+  expect(await phone.mediaFiles()).toEqual([]);
+});

@@ -54,6 +54,18 @@ test('a change of headset goes unnoticed', async () => {
   expect([wordsOf(transcript), gaps]).toEqual([SCRIPT[2], []]);
 });
 
+test('a stream that stops without a word is started again', async () => {
+  const phone = await startListenPhone();
+  const { microphone } = phone.device;
+  const { open } = microphone;
+  microphone.open = (listener) => open((event) => event.type === 'audio' && listener(event));
+  await phone.start();
+  microphone.changeHeadset();
+  await phone.pass(2000);
+  await phone.talk(['Still here.']);
+  expect(phone.liveWords()).toBe('Still here.');
+});
+
 test('killed at 45 s, the meeting is there as failed with its audio, and Retry finishes it', async () => {
   const phone = await startRecording();
   const said = [...SCRIPT, ...SCRIPT.slice(0, 2)];

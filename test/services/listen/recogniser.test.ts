@@ -52,6 +52,7 @@ test.each(['dies', 'hangs'])(
     phone.setHabit(habit);
     await phone.talk(SCRIPT.slice(3));
     await phone.pass(40_000);
+    expect(phone.state().notices).toEqual(['recogniserStalled']);
     phone.setHabit('none');
     await phone.talk(['Goodbye.']);
     expect(phone.liveWords()).toBe([...SCRIPT.slice(0, 3), 'Goodbye.'].join(' '));
