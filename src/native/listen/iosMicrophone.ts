@@ -23,7 +23,7 @@ export function createIosMicrophone(): Microphone {
     stream?.stop();
     stream = null;
     await nativeAudio.releaseMicrophone();
-    // The session is left as record-only, in which playback is silent.
+    // The session is left as record-only, in which spoken answers would be silent.
     await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
   }
 

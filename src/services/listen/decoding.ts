@@ -72,7 +72,8 @@ export const decodeToChunks = (device: Device, path: string, folder: string, wor
       isAudible ||= hasSound(samples);
       return writer.append(samples);
     });
-    if (read.ok && isAudible) return succeed(await sealChunks(files, folder));
+    const isWhole = read.ok && isAudible && !work.signal?.aborted;
+    if (isWhole) return succeed(await sealChunks(files, folder));
     await files.remove(folder);
     return read.ok ? FAULTS.soundless : read;
   });

@@ -34,6 +34,7 @@ export function createInput(
   const inTurn = createSerial();
   let call: ReturnType<typeof createCallAudio> | null = null;
   let lost: { at: number; mayBeRecogniser: boolean } | null = null;
+  let wasBlamed = false;
   let isOpen = false;
   let cancelStallTimer: Unsubscribe | undefined;
 
@@ -57,8 +58,10 @@ export function createInput(
   function regainMicrophone() {
     if (!lost) return;
     const lengthMs = clock.now() - lost.at;
-    if (lost.mayBeRecogniser && lengthMs < BLAME_WITHIN_MS)
-      notices.raise('recogniserTookMicrophone');
+    const isBlamed = lost.mayBeRecogniser && lengthMs < BLAME_WITHIN_MS;
+    // Once could be a call that was declined at once.
+    if (isBlamed && wasBlamed) notices.raise('recogniserTookMicrophone');
+    wasBlamed = isBlamed;
 
     lost = null;
     listener.onGap(lengthMs);

@@ -126,7 +126,7 @@ test('a recogniser that takes the microphone is put aside until Stop', async () 
     phase: 'recording',
     notices: ['recogniserTookMicrophone'],
   });
-  expect(recognise).toHaveBeenCalledOnce();
+  expect(recognise).toHaveBeenCalledTimes(2);
   expect(wordsOf((await phone.stop()).transcript)).toBe(ALL);
 });
 
