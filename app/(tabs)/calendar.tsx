@@ -10,6 +10,7 @@ import { Screen, ScreenBody } from '@/components/common/Screen';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { Segmented } from '@/components/common/Segmented';
 import { Header } from '@/components/navigation/Header';
+import { FolderNotice } from '@/components/notes/FolderNotice';
 import { dayOf, suggestedTime } from '@/services/calendar/occurrences';
 import { dayName } from '@/services/text/times';
 import { useCalendarDays, useMinute, type CalendarView } from '@/store/calendar';
@@ -44,6 +45,7 @@ export default function CalendarScreen() {
         }
       />
       <ScreenBody>
+        <FolderNotice />
         <Segmented<CalendarView> label="View" options={VIEWS} value={view} onChange={setView} />
         <PeriodBar {...{ view, chosen, now }} onChoose={setPicked} />
         <DayGrid {...{ span, byDay, chosen, now }} onChoose={setPicked} />

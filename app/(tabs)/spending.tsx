@@ -9,6 +9,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { Header } from '@/components/navigation/Header';
+import { FolderNotice } from '@/components/notes/FolderNotice';
 import { NewPurchaseSheet } from '@/components/spending/NewPurchaseSheet';
 import { PurchaseMenu } from '@/components/spending/PurchaseMenu';
 import { PurchaseRow } from '@/components/spending/PurchaseRow';
@@ -57,6 +58,7 @@ export default function SpendingScreen() {
           ListHeaderComponentStyle={styles.top}
           ListHeaderComponent={
             <>
+              <FolderNotice />
               <Totals
                 {...totals}
                 currency={device.locale().currency ?? purchases[0]?.currency ?? ''}

@@ -22,6 +22,10 @@ const REFUSED = fail(
   'refused',
   'The phone’s calendar would not take the change. Check its accounts, then try again.',
 );
+const LEFT_BEHIND = fail(
+  'leftBehind',
+  'Mirroring is off, but the Starkept calendar could not be removed. Delete it in your calendar app.',
+);
 
 /** Kept apart from the index, so that rebuilding that doubles no event. */
 const mirroredSchema = z
@@ -89,25 +93,35 @@ export function createMirror({ device, index, settings }: Core) {
     const calendarId = mirrored.getState()?.calendarId;
     if (calendarId && (await systemCalendars.exists(calendarId)))
       await systemCalendars.remove(calendarId);
-    await mirrored.set(null);
   }
 
+  const isAllowed = async () => (await permissions.check('calendar')) === 'granted';
+
   async function withAccess(work: () => Promise<void>): Promise<Result<void>> {
-    const isAllowed = (await permissions.check('calendar')) === 'granted';
-    const result = isAllowed ? await work().then(succeed, () => REFUSED) : DENIED;
+    const result = (await isAllowed()) ? await work().then(succeed, () => REFUSED) : DENIED;
     problem.setState(result.ok ? null : result, true);
     return result;
   }
 
-  const ifOn = (work: () => Promise<void>) =>
-    inTurn(async () => (mirrored.getState() ? withAccess(work) : succeed(undefined)));
+  async function mend() {
+    if (mirrored.getState()) await withAccess(copy);
+    else if (problem.getState() && (await isAllowed())) problem.setState(null, true);
+  }
+
+  /** It always goes off, even if the calendar has to stay behind. */
+  async function turnOff() {
+    if (!mirrored.getState()) return;
+    const removed = await withAccess(removeCalendar);
+    await mirrored.set(null);
+    if (!removed.ok) problem.setState(LEFT_BEHIND, true);
+  }
 
   return {
     /** Null while mirroring is off. */
     mirrored,
     problem,
-    mend: () => ifOn(copy),
-    turnOff: () => ifOn(removeCalendar),
+    mend: () => inTurn(mend),
+    turnOff: () => inTurn(turnOff),
     async turnOn() {
       await permissions.request('calendar');
       return inTurn(() => withAccess(copy));

@@ -235,6 +235,18 @@ describe('mirroring', () => {
     expect([phone.device.systemCalendars.calendars.getState(), phone.waiting()]).toEqual([{}, []]);
   });
 
+  it('goes off after access is withdrawn, and says what stayed behind', async () => {
+    const { services, device } = await startPlanner();
+    const { mirror } = services.calendar;
+    must(await mirror.turnOn());
+    device.permissions.states.setState({ calendar: 'denied' });
+    await mirror.turnOff();
+    expect([mirror.mirrored.getState(), mirror.problem.getState().reason]).toEqual([
+      null,
+      'leftBehind',
+    ]);
+  });
+
   it('stays off when access is refused', async () => {
     const phone = await startPlanner();
     phone.device.permissions.prompt.setState({ answer: 'denied' });
