@@ -15,6 +15,8 @@ export interface Moment {
   startMs: number | null;
   /** What the user indented under it in another app. An update leaves it as it is. */
   readonly details?: string;
+  /** The user gave its words links or emphasis in another app. */
+  readonly isStyled?: boolean;
 }
 
 export interface MeetingAction extends Moment {

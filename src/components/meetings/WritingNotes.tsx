@@ -5,6 +5,7 @@ import { colors } from '@/constants/colors';
 import { size, space } from '@/constants/theme';
 import { WRITING_LABEL } from '@/services/meetings/writing/job';
 import { useServices } from '@/store/context';
+import { useSpeechProblem } from '@/store/listen';
 import { Beacon } from '../beacon/Beacon';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -27,26 +28,27 @@ function StillRecording() {
 /** Stands where the notes will be, from Stop until they are written. */
 export function WritingNotes({ note, meeting: { stage, language } }: MeetingProps) {
   const progress = useStore(useServices().queue.progress, (all) => all[note.id]);
+  const speechProblem = useSpeechProblem(language);
   if (stage === 'recording') return <StillRecording />;
-  const isTranscribing = stage === 'transcribing';
-  const step = progress?.label.replace(WRITING_LABEL, '').trim();
+  if (stage === 'transcribing' && speechProblem && !progress)
+    return <SpeechBanner language={language} />;
+  const waiting = stage === 'transcribing' ? 'Finishing the transcript' : 'Waiting for the model';
   return (
-    <>
-      {isTranscribing && <SpeechBanner language={language} />}
-      <View style={styles.middle}>
-        <Beacon mood="working" />
-        <AppText variant="heading" centered>
-          {WRITING_LABEL}
-        </AppText>
-        <ProgressBar label={WRITING_LABEL} fraction={progress?.fraction ?? 0} />
-        <AppText variant="capitals" color={colors.gold} centered>
-          {step || (isTranscribing ? 'Finishing the transcript' : 'Reading the transcript')}
-        </AppText>
-        <AppText variant="secondary" centered>
-          You can leave this screen. It goes on while Starkept is open.
-        </AppText>
-      </View>
-    </>
+    <View style={styles.middle}>
+      <Beacon mood="working" />
+      <AppText variant="heading" centered>
+        {WRITING_LABEL}
+      </AppText>
+      <ProgressBar label={WRITING_LABEL} fraction={progress?.fraction ?? 0} />
+      <AppText variant="capitals" color={colors.gold} centered>
+        {progress
+          ? progress.label.replace(WRITING_LABEL, '').trim() || 'Reading the transcript'
+          : waiting}
+      </AppText>
+      <AppText variant="secondary" centered>
+        You can leave this screen. It goes on while Starkept is open.
+      </AppText>
+    </View>
   );
 }
 

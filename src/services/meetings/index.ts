@@ -42,12 +42,12 @@ export function createMeetings(core: Core) {
       ),
 
     async deleteAudio(id: string) {
-      const saved = await meetings.update(id, ({ stage }) =>
-        isTranscribed(stage) ? { audioPath: null } : {},
-      );
-      if (!saved.ok) return saved;
-      if (!isTranscribed(meetings.read(saved.value).stage)) return NOT_TRANSCRIBED;
-      return files.remove(mediaFolderOf(id)).then(() => saved, storageFailure);
+      const current = await meetings.update(id, () => ({}));
+      if (!current.ok) return current;
+      if (!isTranscribed(meetings.read(current.value).stage)) return NOT_TRANSCRIBED;
+      // The audio goes first: that works on a full disk, and a kill leaves none behind unseen.
+      const forgetIt = () => meetings.update(id, () => ({ audioPath: null }));
+      return files.remove(mediaFolderOf(id)).then(forgetIt, storageFailure);
     },
   };
 }

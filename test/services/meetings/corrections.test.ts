@@ -47,6 +47,17 @@ test('writing again renews the app’s own notes and keeps every edit of the use
   }
 });
 
+test('links put on the app’s words in another app outlive writing again', async () => {
+  const { phone, write, update, note } = await startScene();
+  await write(TALK);
+  const { path } = await note();
+  await phone.outside.write(path, phone.outside.read(path).replaceAll('designer', '[[designer]]'));
+  await update({ stage: 'writing', transcript: spoken(['We decided to sell the van.']) });
+  expect((await note()).body).toMatch(
+    /\[\[designer\]\][^]*## Decisions\n\n.*van.*\n.*\[\[designer\]\].*\n\n## Transcript/,
+  );
+});
+
 test('a name goes on the whole turn, or everywhere that the old one stood', async () => {
   const { phone, id, write, read } = await startScene();
   const { meetings } = phone.services;
@@ -92,11 +103,15 @@ test('the shared copy has the notes and transcript, and none of the app’s mark
   expect(shared).not.toContain('<!--');
 });
 
-test('deleting the audio keeps the notes', async () => {
-  const { phone, id, write, read } = await startScene();
+test('deleting the audio keeps the notes, and waits for the transcript', async () => {
+  const { phone, id, write, update, read } = await startScene();
   const audioPath = 'media/meeting/recording.m4a';
   await phone.device.files.write(audioPath, new Uint8Array(100));
-  const before = await write(TALK, { audioPath });
+  await write(TALK, { audioPath, stage: 'transcribing', problem: 'It was cut short.' });
+  expect(await phone.services.meetings.deleteAudio(id)).toMatchObject({ reason: 'unfinished' });
+  expect(await phone.device.files.stat(audioPath)).not.toBeNull();
+
+  const before = await update({ stage: 'writing', problem: null });
   must(await phone.services.meetings.deleteAudio(id));
   expect(await read()).toEqual({ ...before, audioPath: null });
   expect(await phone.device.files.list('media')).toEqual([]);

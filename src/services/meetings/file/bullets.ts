@@ -27,6 +27,8 @@ export interface LineFormat<Value> {
 const wordsIn = (markup: string) =>
   /[\\`*[<_~=]/.test(markup) ? plainText(markup) : markup.trim();
 
+export const isStyled = (markup: string) => toMarkup(plainText(markup)) !== oneLine(markup);
+
 const toMs = (time: string, extra = '0') =>
   time.split(':').reduce((seconds, part) => seconds * 60 + Number(part), 0) * 1000 + Number(extra);
 
@@ -62,6 +64,7 @@ function parseItem(line: string, isAction: boolean): Parsed<MeetingAction> | nul
   const value: MeetingAction = {
     text: wordsIn(markup),
     startMs: time ? toMs(time, exact?.[1]) : null,
+    ...(isStyled(markup) && { isStyled: true }),
   };
   if (isAction) {
     const [owner, due] = [OWNER, DUE].map((field) => wordsIn(field.exec(rest)?.[1] ?? ''));

@@ -5,9 +5,10 @@ import type { Note } from '@/types/note';
 import type { Core } from '../../core';
 import { plainText } from '../../text/plainText';
 import { oneLine } from '../../text/toMarkup';
+import { isStyled } from './bullets';
 import { editBody } from './editBody';
 import { readFacts, toFields } from './facts';
-import { writtenMark } from './fingerprint';
+import { isMarkOf, writtenMark } from './fingerprint';
 import { layoutOf, WRITTEN_LINE, type Entry } from './layout';
 
 export { stageOf } from './facts';
@@ -21,6 +22,8 @@ export function createMeetingFiles({ notes, device }: Core): MeetingFiles {
   function read(note: Note): Meeting {
     const { lines, title, summary, entries, written } = layoutOf(note.body);
     const textAt = (line: number | null) => lines[line ?? -1] ?? '';
+    const marks = WRITTEN_LINE.exec(textAt(written))?.[1]?.match(/\w+/g) ?? [];
+    const isSummaryStyled = summary.map(textAt).some(isStyled);
     return {
       ...readFacts(note, device.locale().language),
       title: plainText(textAt(title).replace(/^#+\s*/, '')) || note.title,
@@ -31,7 +34,7 @@ export function createMeetingFiles({ notes, device }: Core): MeetingFiles {
       jottings: valuesOf(entries.jottings),
       gaps: valuesOf(entries.gaps),
       transcript: valuesOf(entries.transcript),
-      written: WRITTEN_LINE.exec(textAt(written))?.[1]?.match(/\w+/g) ?? [],
+      written: marks.filter((mark) => !(isSummaryStyled && isMarkOf('summary', mark))),
     };
   }
 

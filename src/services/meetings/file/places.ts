@@ -48,10 +48,6 @@ export function meetingLines(body: string): MeetingLine[] {
   return found.sort((a, b) => a.start - b.start);
 }
 
-/** The line at this place in a meeting's body, or the next one that says something. */
-export const placeInMeeting = (body: string, offset: number): MeetingLine | null =>
-  meetingLines(body).find(({ end }) => end >= offset) ?? null;
-
 /** The Markdown that the user added around the app's own parts: sections, paragraphs and links. */
 export function addedByUser(body: string): string {
   const { lines, others } = layoutOf(body);

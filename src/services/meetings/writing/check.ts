@@ -1,9 +1,9 @@
 import { maxBy } from 'es-toolkit/array';
 import type { Finding, WindowSummary } from '@/types/intelligence';
 import { oneLine } from '../../text/toMarkup';
-import { isNumber } from './numbers';
 import {
   isEnglish,
+  isNumber,
   namesIn,
   saysNo,
   sentencesOf,

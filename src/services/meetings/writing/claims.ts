@@ -1,5 +1,4 @@
-import { isNumber } from './numbers';
-import { shareIn, termsIn, wordsOf } from './terms';
+import { isNumber, shareIn, termsIn, wordsOf } from './terms';
 import {
   BEFORE_AN_AMOUNT,
   CHANGE_OF_MIND,

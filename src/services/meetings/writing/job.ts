@@ -6,7 +6,8 @@ import type { Core } from '../../core';
 import { readFacts, stageOf } from '../file/facts';
 import { makeCall } from './calls';
 import { hasNotes, withFreshNotes } from './keepEdits';
-import { nextCallOrNotes, nextEarlyCall, type Call } from './plan';
+import { nextCallOrNotes, nextEarlyCall, type Call, type Talk } from './plan';
+import { toLines } from './windows';
 import { openWorksheet } from './worksheet';
 
 export const WRITING_LABEL = 'Writing notes…';
@@ -28,6 +29,15 @@ function progressOf(call: Call): JobProgress {
 
 /** Each run makes one call to the model and saves its reply, so a kill costs that call at most. */
 export function createWritingJob({ device }: Core, meetings: MeetingFiles): JobKind {
+  /** A long transcript takes dozens of runs, and is laid out for the model once. */
+  let latest: { body: string; lines: Talk['lines'] } | null = null;
+  function talkOf(note: Note): Talk {
+    const { transcript, language } = meetings.read(note);
+    const lines = latest?.body === note.body ? latest.lines : toLines(transcript);
+    latest = { body: note.body, lines };
+    return { transcript, language, lines };
+  }
+
   async function moveOn(
     id: string,
     edit: (meeting: Meeting) => Partial<Meeting>,
@@ -38,11 +48,11 @@ export function createWritingJob({ device }: Core, meetings: MeetingFiles): JobK
   }
 
   async function getAhead(note: Note, { signal }: JobContext): Promise<JobOutcome> {
-    const meeting = meetings.read(note);
+    const talk = talkOf(note);
     const worksheet = openWorksheet(device.files, note.id);
     const sheet = await worksheet.load();
-    const call = nextEarlyCall(meeting, sheet);
-    const outcome = call && (await makeCall(device, call, meeting.language, sheet));
+    const call = nextEarlyCall(talk, sheet);
+    const outcome = call && (await makeCall(device, call, talk.language, sheet));
     if (!outcome || 'reason' in outcome || signal.aborted) return 'done';
     await worksheet.save(outcome);
     return 'more';
@@ -54,7 +64,7 @@ export function createWritingJob({ device }: Core, meetings: MeetingFiles): JobK
     if (isResting && !(await device.intelligence.checkAvailability(language)).ok) return 'later';
     const worksheet = openWorksheet(device.files, note.id);
     const sheet = await worksheet.load();
-    const next = nextCallOrNotes(meetings.read(note), sheet);
+    const next = nextCallOrNotes(talkOf(note), sheet);
     if (!('kind' in next)) {
       const isAllGap = next.gaps.length > 0 && !hasNotes(next);
       const ending = isAllGap

@@ -18,7 +18,9 @@ function renewList(list: WrittenList, meeting: Meeting, fresh: MeetingAction[]) 
   const marks = meeting.written.filter((mark) => isMarkOf(list, mark));
   const [untouched, theirs] = partition<MeetingAction>(
     meeting[list],
-    (item) => marks.includes(markOf(item)) && !item.done && !item.reminderId && !item.details,
+    (item) =>
+      marks.includes(markOf(item)) &&
+      !(item.done || item.reminderId || item.details || item.isStyled),
   );
   const untouchedMarks = new Set(untouched.map(markOf));
   // These stay on record, so that what the user corrected or removed never comes back.

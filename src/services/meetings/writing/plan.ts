@@ -6,7 +6,7 @@ import { fingerprint } from '../file/fingerprint';
 import type { CheckedWindow } from './check';
 import type { WrittenNotes } from './keepEdits';
 import { mergeFindings } from './merge';
-import { fillGroups, hasSubstance, planWindows, toLines, type Window } from './windows';
+import { fillGroups, hasSubstance, planWindows, type Line, type Window } from './windows';
 import type { Worksheet } from './worksheet';
 
 /** Early summaries are condensed in groups this large when they no longer all fit one call. */
@@ -25,6 +25,8 @@ export type Call =
   | { kind: 'summarize'; key: string; window: Window; cuts: string[]; part: number; parts: number }
   | { kind: 'condense'; key: string; parts: CheckedWindow[] };
 
+export type Talk = Pick<Meeting, 'transcript' | 'language'> & { lines: Line[] };
+
 const keyOf = (language: string, texts: string[]) => {
   const asked = [language, ...texts].join('\n');
   return `${asked.length}.${fingerprint(asked)}`;
@@ -33,8 +35,8 @@ const keyOf = (language: string, texts: string[]) => {
 const sizeOf = ({ summary }: CheckedWindow) => summaryTokens(summary);
 
 /** The first window that the model has not seen, or else what it made of them all. */
-function readWindows({ transcript, language }: Meeting, sheet: Worksheet, isWhole: boolean) {
-  const windows = planWindows(toLines(transcript), sheet.cuts);
+function readWindows({ lines, language }: Talk, sheet: Worksheet, isWhole: boolean) {
+  const windows = planWindows(lines, sheet.cuts);
   const cuts = windows.flatMap(([first]) => first?.id ?? []);
   const read: CheckedWindow[] = [];
   const missed: { startMs: number; endMs: number; cause: string; place: number }[] = [];
@@ -98,17 +100,17 @@ function fitted(
 }
 
 /** What can be asked of the model while the meeting goes on. */
-export function nextEarlyCall(meeting: Meeting, sheet: Worksheet): Call | null {
-  const windows = readWindows(meeting, sheet, false);
+export function nextEarlyCall(talk: Talk, sheet: Worksheet): Call | null {
+  const windows = readWindows(talk, sheet, false);
   if (windows.kind !== 'read') return windows;
-  const parts = fitted(windows.summaries, SUMMARIES_ROOM - SPARE_ROOM, meeting.language, sheet);
+  const parts = fitted(windows.summaries, SUMMARIES_ROOM - SPARE_ROOM, talk.language, sheet);
   return 'kind' in parts ? parts : null;
 }
 
 /** The next call that a whole transcript needs, or its notes when none is left. */
-export function nextCallOrNotes(meeting: Meeting, sheet: Worksheet): Call | WrittenNotes {
-  const { transcript, language } = meeting;
-  const windows = readWindows(meeting, sheet, true);
+export function nextCallOrNotes(talk: Talk, sheet: Worksheet): Call | WrittenNotes {
+  const { transcript, language } = talk;
+  const windows = readWindows(talk, sheet, true);
   if (windows.kind !== 'read') return windows;
   const parts = fitted(windows.summaries, SUMMARIES_ROOM, language, sheet);
   if ('kind' in parts) return parts;

@@ -1,7 +1,8 @@
-import { stemmer } from 'stemmer';
+import { numbersIn } from '../../ask/check/numbers';
+import { STOP_WORDS } from '../../ask/english';
+import { stemOf } from '../../ask/words';
 import { foldedWords } from '../../text/fold';
-import { isNumber, loosenFigures, withDigits } from './numbers';
-import { GRAMMAR, HESITATIONS, NEGATIONS, REJECTING, REPORTING } from './vocabulary';
+import { FILLERS, HESITATIONS, NEGATIONS, REJECTING, REPORTING } from './vocabulary';
 
 /** Without a stemmer for the language, a word's opening stands for all its forms. */
 const STEM_LENGTH = 5;
@@ -10,15 +11,31 @@ const NAME_INSIDE_A_SENTENCE = /(?<=[\p{Ll},] )\p{Lu}\p{Ll}+/gu;
 
 export const isEnglish = (language: string) => /^en\b/i.test(language);
 
+export const isNumber = (word: string) => /^\d+$/.test(word);
+
+/** Decimals are spelled as prices are said, so that 12.5 is also "twelve fifty". */
+const withFigures = (text: string) =>
+  numbersIn(text).reduceRight((spelled, { start, end, value }) => {
+    const [whole, decimals] = value.split('.');
+    const rest = spelled.slice(end).replace(/^(?:st|nd|rd|th)\b/, '');
+    return `${spelled.slice(0, start)} ${whole} ${decimals?.padEnd(2, '0') ?? ''} ${rest}`;
+  }, text);
+
 /** Folded words, spelled one way whether they were spoken or written. */
 export const wordsOf = (text: string) =>
-  withDigits(foldedWords(loosenFigures(text).replace(/\b(?:\w+n['’]t|cannot)\b/gi, 'not')));
+  foldedWords(
+    withFigures(text)
+      .replace(/%|\bper cent\b/g, ' percent')
+      .replace(/\b(?:\w+n['’]t|cannot)\b/gi, 'not'),
+  );
 
 /** A word's stem, or null if it says nothing of the subject. */
 export function termOf(word: string, language: string): string | null {
   if (isNumber(word)) return word;
   if (NEGATIONS.has(word) || HESITATIONS.has(word)) return null;
-  if (isEnglish(language)) return GRAMMAR.has(word) || REPORTING.has(word) ? null : stemmer(word);
+  if (isEnglish(language)) {
+    return STOP_WORDS.has(word) || FILLERS.has(word) || REPORTING.has(word) ? null : stemOf(word);
+  }
   return SHORT_WORD.test(word) ? null : word.slice(0, STEM_LENGTH);
 }
 

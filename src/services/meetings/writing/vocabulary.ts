@@ -2,13 +2,9 @@
 
 const setOf = (words: string) => new Set(words.split(/\s+/));
 
-export const GRAMMAR =
-  setOf(`a about all also am an and any are as at be because been being bit both
-  but by can could d did do does doing for from get go going gonna got had has have he her here him
-  his how i if in into is it its just kind know let like ll m maybe me mean might much must my need
-  needs now of off on or our out probably quite re really s shall she should so some something sort
-  still than that the their them then there these they thing things think this those to too up us ve
-  very want was we well were what when where which who why will with would you your`);
+/** What talk is padded with, beyond the words that a search passes over. */
+export const FILLERS = setOf(`bit get go going gonna got kind know let like maybe mean need needs
+  probably quite really something sort still thing things think want well`);
 
 export const HESITATIONS = setOf('ah eh er erm hm hmm huh mhm mm oh uh um');
 

@@ -2,8 +2,8 @@ import { sumBy } from 'es-toolkit/math';
 import type { TranscriptLine } from '@/types/intelligence';
 import type { TranscriptSegment } from '@/types/meeting';
 import { lineTokens, WINDOW_ROOM } from '@/types/modelRoom';
-import { isNumber } from './numbers';
-import { termsIn, wordsOf } from './terms';
+import { cutAtBreaks } from '../../text/cut';
+import { isNumber, termsIn, wordsOf } from './terms';
 import { SMALL_TALK } from './vocabulary';
 
 /** A window is cut short of the room, so that a phrase recognised late still fits in it. */
@@ -11,8 +11,8 @@ const WINDOW_FILL = 0.9 * WINDOW_ROOM;
 const LONGEST_JOINED_LINE = 280;
 const LONGEST_PAUSE_IN_A_SENTENCE_MS = 2000;
 const LONGEST_NAME = 40;
-/** Ends at a sentence or a word where it can, and fits a window even at two tokens a character. */
-const PIECE = /.{1,600}(?:[.!?](?:\s|$)|[。！？]|$)|.{1,600}\s|.{1,600}/gu;
+/** A longer line is cut, so that it fits a window even at a token a character. */
+const LONGEST_LINE = 600;
 const SENTENCE_END = /[.!?。！？]["”’)]?\s*$/;
 
 /** What the model reads as one line: a sentence, or as much of one as was said in a breath. */
@@ -39,7 +39,8 @@ export function toLines(transcript: TranscriptSegment[]): Line[] {
   const lines: Line[] = [];
   const linesAt = new Map<number, number>();
   for (const whole of transcript) {
-    for (const text of whole.text.match(PIECE) ?? []) {
+    for (const { start, end } of cutAtBreaks(whole.text, LONGEST_LINE / 2, LONGEST_LINE)) {
+      const text = whole.text.slice(start, end).trim();
       const segment = { ...whole, text };
       const last = lines.at(-1);
       if (last && continues(last, segment)) {
