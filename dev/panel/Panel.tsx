@@ -42,7 +42,7 @@ function Panel() {
         <ul>
           <li>Ask “When do the new prices start?”</li>
           <li>Tell Ask “Remember the bins go out on Tuesday”</li>
-          <li>Tap Listen, and play the sample meeting from here</li>
+          <li>Tap Listen, then the beacon: a sample meeting plays</li>
           <li>Drag the graph, and tap Lisbon</li>
         </ul>
         <ListenSection />

@@ -21,6 +21,8 @@ export const size = {
   beaconLarge: 232,
   /** The widest that a dialog or a centred paragraph grows. */
   column: 340,
+  /** Below this width, a screen leaves out what is only decoration. */
+  narrowScreen: 360,
 } as const;
 
 export const opacity = { tint: 0.14, disabled: 0.45, pressed: 0.65 } as const;

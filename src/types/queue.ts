@@ -40,7 +40,7 @@ export interface JobProgress {
 }
 
 export interface JobContext {
-  /** Aborts when the note leaves the index. */
+  /** Aborts when the note leaves the index, or on `interrupt`. The outcome is then ignored. */
   signal: AbortSignal;
   report(progress: JobProgress): void;
   /** Writes to the index, unless the note has gone or changed since the job read it. */
@@ -67,6 +67,8 @@ export interface Queue {
   wake(): void;
   /** Starts no job until `work` ends, so that a question has the model to itself. */
   holdFor<Value>(work: () => Promise<Value>): Promise<Value>;
+  /** Aborts the job that is running. It stays queued. */
+  interrupt(): void;
   /** Resolves when no job can run now. */
   drained(): Promise<void>;
 }

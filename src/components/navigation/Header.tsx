@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { MOOD_LOOKS, type Mood } from '@/constants/looks';
@@ -15,7 +15,7 @@ interface Props {
   status: string;
   mood?: Mood;
   leading?: ReactNode;
-  /** The "On device" badge by default. */
+  /** The "On device" badge by default, where there is room. */
   trailing?: ReactNode;
 }
 
@@ -29,8 +29,12 @@ export function BackButton({ onPress = goBack }: { onPress?(): unknown }) {
 }
 
 export function Header({ title, status, mood = 'resting', leading, trailing }: Props) {
+  const [isNarrow, setIsNarrow] = useState(false);
   return (
-    <View style={styles.header}>
+    <View
+      style={styles.header}
+      onLayout={({ nativeEvent: { layout } }) => setIsNarrow(layout.width < size.narrowScreen)}
+    >
       {leading}
       <View style={styles.words}>
         <View style={styles.inline}>
@@ -43,7 +47,7 @@ export function Header({ title, status, mood = 'resting', leading, trailing }: P
           {status}
         </AppText>
       </View>
-      {trailing === undefined ? (
+      {trailing === undefined && !isNarrow ? (
         <View style={[styles.inline, styles.badge]}>
           <Dot color={colors.green} />
           <AppText variant="capitals" color={colors.textSoft} {...ONE_LINE} style={styles.tight}>

@@ -22,6 +22,7 @@ async function removeEverything(core: Core, { deleteFromPickedFolder }: WipeOpti
   const pickedVault = deleteFromPickedFolder && folder.state.getState().location && folder.vault();
   // An unreachable folder stops the wipe before anything has gone.
   if (pickedVault) await pickedVault.list(TRASH);
+  core.queue.interrupt();
   for (const step of core.wipeSteps) await step();
   if (pickedVault) await removeOurNotes(pickedVault);
 

@@ -32,6 +32,12 @@ export function createQueue({ clock, lifecycle }: BaseDevice, index: Index, note
   const holds = new Set<Promise<unknown>>();
   let running: { id: string; abort(): void } | null = null;
 
+  const interrupt = () => running?.abort();
+
+  function clearProgress({ id }: Note) {
+    if (id in progress.getState()) progress.setState(omit(progress.getState(), [id]), true);
+  }
+
   function backOff(worker: Worker) {
     const delay = Math.min(FIRST_BACKOFF_MS * 2 ** worker.busyCount++, LONGEST_BACKOFF_MS);
     worker.resting = clock.after(delay, () => {
@@ -55,7 +61,9 @@ export function createQueue({ clock, lifecycle }: BaseDevice, index: Index, note
     try {
       const outcome = await worker.kind.run(note, context);
       worker.throwCount = 0;
-      return outcome;
+      if (!controller.signal.aborted) return outcome;
+      clearProgress(note);
+      return 'more';
     } catch (error) {
       worker.throwCount = (worker.throwCount + 1) % MAX_THROWS;
       return worker.throwCount === 0 ? storageFailure(error) : 'busy';
@@ -65,9 +73,7 @@ export function createQueue({ clock, lifecycle }: BaseDevice, index: Index, note
   }
 
   async function settle(worker: Worker, note: Note, outcome: JobOutcome) {
-    if (outcome !== 'more' && note.id in progress.getState()) {
-      progress.setState(omit(progress.getState(), [note.id]), true);
-    }
+    if (outcome !== 'more') clearProgress(note);
     if (outcome === 'busy') return backOff(worker);
     worker.busyCount = 0;
     if (outcome === 'unavailable') worker.resting = () => undefined;
@@ -125,15 +131,16 @@ export function createQueue({ clock, lifecycle }: BaseDevice, index: Index, note
   }
 
   onComingToFront(lifecycle, wake);
-  index.emptied.subscribe(() => running?.abort());
+  index.emptied.subscribe(interrupt);
   notes.changed.subscribe(({ removed }) => {
-    if (removed.some(({ id }) => id === running?.id)) running?.abort();
+    if (removed.some(({ id }) => id === running?.id)) interrupt();
     nudge();
   });
 
   const queue: Queue = {
     progress,
     wake,
+    interrupt,
     countWaiting: table.count,
     register(kind) {
       kinds.push(kind);
