@@ -51,7 +51,6 @@ export function createInput(
   function loseMicrophone() {
     if (lost) return;
     lost = { at: clock.now(), mayBeRecogniser: recognition.abort() };
-
     announce();
   }
 
@@ -62,7 +61,6 @@ export function createInput(
     // Once could be a call that was declined at once.
     if (isBlamed && wasBlamed) notices.raise('recogniserTookMicrophone');
     wasBlamed = isBlamed;
-
     lost = null;
     listener.onGap(lengthMs);
     announce();

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { ListenNotice, ListenState } from '@/types/listen';
 import type { Core } from '../core';
+import { createSerial } from '../serial';
 
 export const NOTICE_WORDS: Record<ListenNotice, { title: string; body: string }> = {
   silence: {
@@ -56,6 +57,8 @@ export type Notices = ReturnType<typeof createNotices>;
 
 export function createNotices({ device, inBackground }: Core, state: StoreApi<ListenState>) {
   const { notifications, permissions, lifecycle } = device;
+  // A dismissal must not overtake the notification that it is for.
+  const inTurn = createSerial();
   const has = (notice: ListenNotice) => state.getState().notices.includes(notice);
 
   function raise(notice: ListenNotice) {
@@ -63,13 +66,15 @@ export function createNotices({ device, inBackground }: Core, state: StoreApi<Li
     state.setState(({ notices }) => ({ notices: [...notices, notice] }));
     if (!URGENT.includes(notice) || lifecycle.getState().inFront) return;
     const words = NOTICE_WORDS[notice];
-    inBackground(notifications.showNow({ id: idOf(notice), ...words, route: '/listen' }));
+    inBackground(
+      inTurn(() => notifications.showNow({ id: idOf(notice), ...words, route: '/listen' })),
+    );
   }
 
   function clear(notice: ListenNotice) {
     if (!has(notice)) return;
     state.setState(({ notices }) => ({ notices: notices.filter((other) => other !== notice) }));
-    inBackground(notifications.dismiss(idOf(notice)));
+    inBackground(inTurn(() => notifications.dismiss(idOf(notice))));
   }
 
   async function askToNotify() {
