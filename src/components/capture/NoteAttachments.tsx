@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { FORM_LOOKS, LINK_LOOK } from '@/constants/capture';
 import { space } from '@/constants/theme';
 import { fileNameIn, fileSize, formOf, keptFileOf } from '@/services/capture/attachments';
-import { isCapture } from '@/services/capture/reading/job';
+import { isCapture } from '@/services/capture/reading/fields';
 import { hostOf } from '@/services/capture/shares/links';
 import { imagesOf } from '@/services/notes/media';
 import { dayAndTime } from '@/services/text/times';

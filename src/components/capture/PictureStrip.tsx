@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
   hero: { height: pictureSize.hero },
   small: { width: pictureSize.stripWidth, minHeight: pictureSize.stripHeight },
-  backdrop: { position: 'absolute', inset: 0, opacity: opacity.tint * 2 },
+  backdrop: { position: 'absolute', inset: 0, opacity: opacity.tint },
   broken: { alignItems: 'center', justifyContent: 'center', gap: space.xs },
   badge: {
     position: 'absolute',

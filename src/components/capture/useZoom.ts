@@ -69,7 +69,7 @@ export function useZoom(uri: string) {
 
   return {
     gesture,
-    toggle: () => toggleAt(stage.width / 2, 0),
+    toggle: () => toggleAt(0, 0),
     onLayout: ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
       setStage({ width: layout.width, height: layout.height }),
     transform: useAnimatedStyle(() => {

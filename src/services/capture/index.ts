@@ -1,6 +1,7 @@
 import type { Core } from '../core';
 import type { Listen } from '../listen';
-import { createReadingJob, NOTHING_TO_READ } from './reading/job';
+import { NOTHING_TO_READ } from './reading/fields';
+import { createReadingJob } from './reading/job';
 import { createScreenshots } from './screenshots';
 import { createShares } from './shares';
 

@@ -98,6 +98,7 @@ test.each([
     'The committee met on four occasions to discuss the international rules.',
   ],
   [['https://example.com/a/very/long/pa', 'th?id=7'], 'https://example.com/a/very/long/path?id=7'],
+  [['juice of two lemons', 'salt and pepper'], 'juice of two lemons\nsalt and pepper'],
   [['eggs', 'milk', 'rye bread'], 'eggs\nmilk\nrye bread'],
   [
     ['• Bring a warm coat and good shoes', '• Tickets'],

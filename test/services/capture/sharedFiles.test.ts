@@ -3,7 +3,7 @@ import { encodeWav } from '@/services/listen/wav';
 import { outsideFile } from '../../../dev/standins/capture';
 import { speak } from '../../../dev/standins/listen/voice';
 import { must, startPhone } from '../../support/phone';
-import { bytesOf, page, picture, shareAndSave } from './support';
+import { bytesOf, page, picture, shareAndSave, waitingShares } from './support';
 
 async function shareFile(name, bytes, mimeType = undefined) {
   const phone = await startPhone();
@@ -28,7 +28,7 @@ describe('pictures', () => {
     expect(others).toEqual([]);
     expect(note.fields.images).toHaveLength(2);
     expect(note.body).toBe(
-      '# Custard tarts\n\nFor Sunday\n\nSix yolks\n\nThe pastry\n\nCold butter\n',
+      '# Custard tarts\n\nFor Sunday\n\nSix yolks\n\n---\n\nThe pastry\n\nCold butter\n',
     );
   });
 
@@ -80,6 +80,24 @@ test('a video gives each caption once, and its speech on a later try', async () 
   expect((await retry(phone, note)).body).toBe(
     '# Custard in a minute\n\n## On screen\n\nCustard in a minute\nWarm the milk\nAdd six yolks\n\n## Speech\n\nKeep stirring.\n',
   );
+});
+
+test('a long video holds up no other note, and deleting it stops the listening', async () => {
+  const phone = await startPhone();
+  const { listen, capture, queue, notes } = phone.services;
+  let signal;
+  listen.speechOf = (_path, work) => new Promise(() => (signal = work.signal));
+  const files = [
+    outsideFile('a.png', picture('Read meanwhile')),
+    outsideFile('Lecture.mp4', bytesOf('x')),
+  ];
+  phone.device.shareIn({ files });
+  const [photo, video] = must(await capture.shares.save(waitingShares(phone)[0].id));
+  await queue.drained();
+  expect((await notes.get(photo.id)).title).toBe('Read meanwhile');
+  expect(signal.aborted).toBe(false);
+  must(await notes.remove(video.id));
+  expect(signal.aborted).toBe(true);
 });
 
 describe('a recording', () => {

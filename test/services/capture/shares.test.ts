@@ -124,6 +124,16 @@ describe('waiting', () => {
     expect(await phone.device.files.list('')).toEqual([]);
   });
 
+  test('closing the sheet during a save takes nothing from the note', async () => {
+    const phone = await startPhone();
+    const { shares } = phone.services.capture;
+    phone.device.shareIn({ files: [photo('Saved in time')] });
+    const [{ id }] = waitingShares(phone);
+    await Promise.all([shares.save(id), shares.discard(id)]);
+    await phone.settle();
+    expect(await phone.listNotes()).toMatchObject([{ title: 'Saved in time', status: 'ready' }]);
+  });
+
   test('a full phone says so, and the share can be saved once there is room', async () => {
     const phone = await startPhone();
     phone.host.disk.isFull = true;

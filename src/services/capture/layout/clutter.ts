@@ -1,3 +1,4 @@
+import { medianBy } from 'es-toolkit/math';
 import type { PictureText, TextLine } from '@/types/capture';
 import { heightOf, letterWidth, rowsOf } from './geometry';
 
@@ -14,12 +15,14 @@ const FRAMED_BAR_DEPTH = 0.5;
 const SQUAREST_SCREEN = 1.3;
 const SURE = 0.8;
 const WIDEST_LETTER = 1.6;
+const SPECK = 0.4;
 
 /** Icons come back as symbols or stray letters. Short capitals and numbers are seats and sizes. */
-function isIcon(line: TextLine): boolean {
+function isIcon(line: TextLine, usualHeight: number): boolean {
   const { text, confidence } = line;
   if (/^[a-z]$|^[=|[\]].$|^[^\p{L}\p{N}]*$/u.test(text)) return true;
-  if (text.length <= 3 && letterWidth(line) > heightOf(line) * WIDEST_LETTER) return true;
+  const isFlat = letterWidth(line) > heightOf(line) * WIDEST_LETTER;
+  if (text.length <= 3 && (isFlat || heightOf(line) < usualHeight * SPECK)) return true;
   return confidence < SURE && /^[a-z]{2}$/.test(text);
 }
 
@@ -38,13 +41,14 @@ function isStatusBar(row: TextLine[], { width, height }: PictureText): boolean {
   return height > width && clock.bottom < side * FRAMED_BAR_DEPTH && !WORD.test(rest);
 }
 
-/** A picture's lines without its icons, its status bar, and a bar of buttons below that. */
+/** A picture's lines without its icons, its status bar, and the buttons just below that. */
 export function withoutClutter(picture: PictureText): TextLine[] {
+  const usualHeight = medianBy(picture.lines, heightOf);
   const lines = picture.lines
     .map((line) => ({ ...line, text: line.text.replace(/\s+/g, ' ').trim() }))
-    .filter((line) => !isIcon(line));
+    .filter((line) => !isIcon(line, usualHeight));
   const rows = rowsOf(lines);
   if (rows[0] && isStatusBar(rows[0], picture)) rows.shift();
-  if (rows[0]?.every(({ text }) => isControl(text))) rows.shift();
-  return rows.flat();
+  const [bar = [], ...below] = rows;
+  return [...bar.filter(({ text }) => !isControl(text)), ...below.flat()];
 }

@@ -21,9 +21,15 @@ const FINISHED = /[.!?:。！？]["”’)]?$/;
 const UNSPACED = /[\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]$/;
 const ADDRESS = /(?:https?:\/\/|www\.)\S+$/;
 const SAME_TYPE = 1.25;
+/** A last line of a few narrow words measures smaller than it is. */
+const LIKE_TYPE = 1.4;
+/** The most space between the lines of a paragraph, in line heights. */
+const LEADING = 1.25;
 /** A line this long, in letters or as a share of the picture, ended for want of room. */
 const LONG_LETTERS = 32;
 const LONG_SHARE = 0.6;
+/** Shorter lines are a list, whatever their case. */
+const LIST_LETTERS = 24;
 /** Only print splits words. A phone's short lines break at hyphens that belong. */
 const PRINT_LETTERS = 50;
 
@@ -31,17 +37,18 @@ function wrapsInto(above: TextLine, below: TextLine, pictureWidth: number): bool
   const height = Math.max(heightOf(above), heightOf(below));
   const indent = Math.abs(above.left - below.left);
   const offCentre = Math.abs(above.left + above.right - below.left - below.right) / 2;
-  const isNext = below.top > above.top && below.top - above.bottom < height;
+  const isNext = below.top > above.top && below.top - above.bottom < height * LEADING;
   if (!isNext || Math.min(indent, offCentre) > height * 2) return false;
-  if (sizeRatio(above, below) > SAME_TYPE || BULLET.test(below.text)) return false;
+  const runsOn = /^\p{Ll}/u.test(below.text);
+  if (sizeRatio(above, below) > (runsOn ? LIKE_TYPE : SAME_TYPE)) return false;
+  if (BULLET.test(below.text)) return false;
 
   const firstWord = below.text.split(' ', 1).join().length + 1;
   const hadRoom = widthOf(above) + (firstWord + 1) * letterWidth(below) < widthOf(below);
   if (hadRoom) return false;
   if (LEFT_HANGING.test(above.text)) return true;
   const isLong = above.text.length >= LONG_LETTERS || widthOf(above) > pictureWidth * LONG_SHARE;
-  // A word or two a line is a list, whatever its case.
-  if (/^\p{Ll}/u.test(below.text)) return isLong || above.text.split(' ').length > 2;
+  if (runsOn) return isLong || above.text.length >= LIST_LETTERS;
   return isLong && !FINISHED.test(above.text);
 }
 
@@ -67,7 +74,7 @@ export function paragraphsOf(rows: Row[], pictureWidth: number): Paragraph[] {
     const gap = boxAround(opening).top - boxAround(runs[place - 1]?.flat(2) ?? []).bottom;
     return {
       phrases: run.length > 1 ? [phraseOf(run.flat(2))] : run[0].map(phraseOf),
-      isSetApart: Math.abs(gap) > Math.min(...opening.map(heightOf)) * SAME_TYPE,
+      isSetApart: Math.abs(gap) > Math.min(...opening.map(heightOf)) * LEADING,
     };
   });
 }

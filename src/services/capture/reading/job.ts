@@ -1,60 +1,27 @@
 import type { NoteEdit } from '@/types/library';
 import type { FieldChanges, Note } from '@/types/note';
-import type { JobContext, JobKind, JobProgress } from '@/types/queue';
-import { fail, succeed, type Failure } from '@/types/result';
-import { StorageError } from '@/types/storage';
+import type { JobContext, JobKind } from '@/types/queue';
+import type { Unsubscribe } from '@/types/signal';
 import type { Core } from '../../core';
 import type { Listen } from '../../listen';
-import { toMarkup } from '../../text/toMarkup';
-import { isMediaPath } from '../../notes/media';
-import { storageFailure } from '../../storageFailure';
-import { keptFileOf } from '../attachments';
-import { layOut } from '../layout';
+import { createSerial } from '../../serial';
 import { inParagraphs } from '../noteText';
-import {
-  joinFindings,
-  readFrames,
-  readPages,
-  readTextFile,
-  underHeading,
-  untitled,
-  type Finding,
-  type Reading,
-  type Steps,
-} from './parts';
+import { isCapture, NOTHING_TO_READ } from './fields';
+import { HEARING, joinFindings, type Steps } from './parts';
+import { readNote, type Outcome } from './readNote';
 
-const MISSING = fail('missing', 'Its file is not on this phone, so it cannot be read.');
-const UNREADABLE: Record<string, string> = {
-  pages: 'This PDF could not be read. It may be damaged or need a password.',
-  frames: 'This video could not be read. It may be damaged or in an unusual format.',
-};
-const UNREADABLE_PICTURE = 'A picture could not be read. It may be damaged.';
+const AFTER_TYPING_MS = 3000;
 
-interface Outcome {
-  findings: Finding[];
-  failures: Map<string, Failure>;
+interface UnderWay {
+  steps: Steps<Outcome>;
+  controller: AbortController;
+  isWaiting?: boolean;
+  outcome?: Outcome;
 }
-
-/** Front matter that has a note read. `parts` are picture paths, or what to read of its file. */
-export const toBeRead = (parts: string[], workingTitle?: string): FieldChanges =>
-  parts.length > 0 ? { status: 'processing', unread: parts, workingTitle } : {};
-
-export const NOTHING_TO_READ: FieldChanges = {
-  status: undefined,
-  problem: undefined,
-  unread: undefined,
-  workingTitle: undefined,
-};
-
-export const isCapture = ({ kind }: Pick<Note, 'kind'>) =>
-  kind === 'screenshot' || kind === 'saved';
-
-const unreadOf = ({ fields: { unread } }: Note): string[] =>
-  Array.isArray(unread) ? unread.map(String) : [];
 
 /** Adds to what the note now says. Only a working title that nobody has changed is replaced. */
 function withFindings({ body, fields }: Note, { findings, failures }: Outcome): NoteEdit {
-  const { title, text, textUnderTitle } = joinFindings(findings);
+  const { title, text, textUnderTitle } = joinFindings(findings, '\n\n---\n\n');
   const [firstLine, ...below] = body.trim().split('\n');
   const isRetitled = title && firstLine === `# ${String(fields.workingTitle)}`;
   const parts = isRetitled
@@ -71,71 +38,67 @@ function withFindings({ body, fields }: Note, { findings, failures }: Outcome): 
 }
 
 export function createReadingJob(core: Core, listen: Listen): JobKind {
-  const { device, notes } = core;
-  /** Readings under way, by note. After a kill they start again. */
-  const underWay = new Map<string, { steps: Steps<Outcome>; outcome?: Outcome }>();
-  /** Of the step that is running now. */
-  let context: JobContext;
-  notes.changed.subscribe(({ removed }) => removed.forEach(({ id }) => underWay.delete(id)));
-  core.index.emptied.subscribe(() => underWay.clear());
+  const { device, notes, queue } = core;
+  /** By note. After a kill they start again. */
+  const readings = new Map<string, UnderWay>();
+  const oneVideoAtATime = createSerial();
+  let cancelWake: Unsubscribe | undefined;
 
-  async function* readSpeech(file: string): Reading {
-    const label = 'Listening for speech…';
-    yield { label };
-    const { signal, report } = context;
-    const onProgress = (fraction: number) => report({ label, fraction });
-    const heard = await listen.speechOf(file, { signal, onProgress });
-    if (!heard.ok) return heard;
-    return succeed(untitled(underHeading('Speech', heard.value.replace(/.+/g, toMarkup))));
+  function end(noteId: string) {
+    readings.get(noteId)?.controller.abort();
+    readings.delete(noteId);
   }
 
-  async function* readPart(note: Note, part: string, progress: JobProgress): Reading {
-    const file = isMediaPath(part) ? part : keptFileOf(note.fields);
-    if (!file || !(await device.files.stat(file))) return MISSING;
-    if (part === 'speech') return yield* readSpeech(file);
-    if (part === 'text') return readTextFile(device, file);
-    try {
-      if (part === 'pages') return yield* readPages(device, file);
-      if (part === 'frames') return yield* readFrames(device, file);
-      yield progress;
-      return succeed(layOut(await device.textReader.read(file)));
-    } catch (error) {
-      if (error instanceof StorageError) return storageFailure(error);
-      return fail('unreadable', UNREADABLE[part] ?? UNREADABLE_PICTURE);
-    }
+  function begin(note: Note, { report }: JobContext): UnderWay {
+    const controller = new AbortController();
+    const onProgress = (fraction: number) => report({ label: HEARING, fraction });
+    const hear = (file: string) =>
+      oneVideoAtATime(() => listen.speechOf(file, { signal: controller.signal, onProgress }));
+    return { controller, steps: readNote({ device, hear }, note) };
   }
 
-  async function* readAll(note: Note): Steps<Outcome> {
-    const outcome: Outcome = { findings: [], failures: new Map() };
-    const parts = unreadOf(note);
-    for (const [place, part] of parts.entries()) {
-      const what = parts.length > 1 ? `picture ${place + 1} of ${parts.length}` : 'text';
-      const progress = { label: `Reading ${what}…`, fraction: place / parts.length };
-      const read = yield* readPart(note, part, progress);
-      if (read.ok) outcome.findings.push(read.value);
-      else outcome.failures.set(part, read);
-    }
-    return outcome;
+  async function waitFor(work: Promise<unknown>, reading: UnderWay) {
+    reading.isWaiting = true;
+    await Promise.allSettled([work]);
+    reading.isWaiting = false;
+    queue.wake();
   }
+
+  notes.changed.subscribe(({ removed }) => removed.forEach(({ id }) => end(id)));
+  core.wipeSteps.push(() => {
+    [...readings.keys()].forEach(end);
+    return oneVideoAtATime(async () => undefined);
+  });
 
   return {
     name: 'readCapture',
     lane: 'awaited',
     isWanted: (note) => isCapture(note) && note.status === 'processing',
-    async run(note, stepContext) {
-      context = stepContext;
-      const reading = underWay.get(note.id) ?? { steps: readAll(note) };
-      // If a step throws, the next try starts afresh.
-      underWay.delete(note.id);
-      const step = reading.outcome ? null : await reading.steps.next();
-      if (step?.done) reading.outcome = step.value;
-      else if (step) context.report(step.value);
-
-      const { outcome } = reading;
-      if (!outcome || core.isBeingTypedIn(note.id)) {
-        if (!context.signal.aborted) underWay.set(note.id, reading);
-        return outcome ? 'busy' : 'more';
+    async run(note, context) {
+      const reading = readings.get(note.id) ?? begin(note, context);
+      readings.set(note.id, reading);
+      if (reading.isWaiting) return 'later';
+      if (!reading.outcome) {
+        const step = await reading.steps.next().catch((error: unknown) => {
+          end(note.id);
+          throw error;
+        });
+        if (!step.done) {
+          const { until, ...progress } = step.value;
+          context.report(progress);
+          if (until) core.inBackground(waitFor(until, reading));
+          return 'more';
+        }
+        reading.outcome = step.value;
       }
+
+      if (core.isBeingTypedIn(note.id)) {
+        cancelWake?.();
+        cancelWake = device.clock.after(AFTER_TYPING_MS, queue.wake);
+        return 'later';
+      }
+      end(note.id);
+      const { outcome } = reading;
       const edit = (now: Note) => (now.status === 'processing' ? withFindings(now, outcome) : null);
       const saved = await notes.update(note.id, edit, { underWay: true });
       return saved.ok ? 'done' : saved;

@@ -6,12 +6,14 @@ import { fail, succeed, type Result } from '@/types/result';
 import { splitFile } from '../../markdown/frontMatter';
 import { decodeText, MAX_NOTE_BYTES, withUnixLineEnds } from '../../markdown/noteFile';
 import { folderOf } from '../../markdown/paths';
+import { toMarkup } from '../../text/toMarkup';
 import { layOut, type LaidOut } from '../layout';
-import { inParagraphs } from '../noteText';
 
 const MAX_PAGES = 200;
 const MAX_FRAMES = 60;
 const FRAME_EVERY_MS = 2000;
+
+export const HEARING = 'Listening for speech…';
 
 const TOO_MANY_PAGES = fail(
   'tooLong',
@@ -31,22 +33,23 @@ export interface Finding extends LaidOut {
 }
 
 /** Says what it is about to do before each slow step, so that other jobs get a turn in between. */
-export type Steps<Value> = AsyncGenerator<JobProgress, Value, void>;
+export type Steps<Value> = AsyncGenerator<JobProgress & { until?: Promise<unknown> }, Value, void>;
 
 export type Reading = Steps<Result<Finding>>;
 
-export const untitled = (text: string): LaidOut => ({ title: '', text, textUnderTitle: text });
+const untitled = (text: string): LaidOut => ({ title: '', text, textUnderTitle: text });
 
-export const underHeading = (heading: string, text: string) => text && `## ${heading}\n\n${text}`;
+const underHeading = (heading: string, text: string) => text && `## ${heading}\n\n${text}`;
 
 /** One after another, under the first title among them. */
-export function joinFindings(findings: LaidOut[]): LaidOut {
+export function joinFindings(findings: LaidOut[], between = '\n\n'): LaidOut {
+  const join = (texts: string[]) => texts.filter(Boolean).join(between);
   const titled = findings.find(({ title }) => title);
   const rest = findings.map((found) => (found === titled ? found.textUnderTitle : found.text));
   return {
     title: titled?.title ?? '',
-    text: inParagraphs(...findings.map(({ text }) => text)),
-    textUnderTitle: inParagraphs(...rest),
+    text: join(findings.map(({ text }) => text)),
+    textUnderTitle: join(rest),
   };
 }
 
@@ -91,6 +94,14 @@ export async function* readFrames(device: Device, video: string): Reading {
   const lines = new Set(found.flatMap(({ text }) => text.split('\n')).filter(Boolean));
   const text = underHeading('On screen', [...lines].join('\n'));
   return succeed({ ...untitled(text), title: joinFindings(found).title, fields });
+}
+
+/** A long video takes minutes to hear, so the queue goes on with other work until then. */
+export async function* readSpeech(hearing: Promise<Result<string>>): Reading {
+  yield { label: HEARING, until: hearing };
+  const heard = await hearing;
+  if (!heard.ok) return heard;
+  return succeed(untitled(underHeading('Speech', heard.value.replace(/.+/g, toMarkup))));
 }
 
 export async function readTextFile({ files }: Device, file: string): Promise<Result<Finding>> {

@@ -8,7 +8,7 @@ import { wasDeleted } from '../../notes/media';
 import { storageFailure } from '../../storageFailure';
 import { keptPath } from '../attachments';
 import { datedTitle } from '../noteText';
-import { toBeRead } from '../reading/job';
+import { toBeRead } from '../reading/fields';
 import { addToLedger, readLedger } from './ledger';
 
 export const NOT_HANDED_OVER = fail(

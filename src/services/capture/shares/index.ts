@@ -28,6 +28,8 @@ export function createShares(core: Core, listen: Listen) {
   const waiting = createStore<WaitingShare[]>(() => []);
   const copies = new Map<string, Promise<unknown>>();
   const inTurn = createSerial();
+  /** A discard during a save would take the files from under it. */
+  const oneChoiceAtATime = createSerial();
 
   const find = (id: string) => waiting.getState().find((share) => share.id === id);
   const change = (id: string, changes: Partial<WaitingShare>) =>
@@ -127,7 +129,7 @@ export function createShares(core: Core, listen: Listen) {
   return {
     waiting,
     setComment: (id: string, comment: string) => change(id, { comment }),
-    save: (id: string) => save(id).catch(storageFailure),
-    discard: (id: string) => discard(id).catch(storageFailure),
+    save: (id: string) => oneChoiceAtATime(() => save(id)).catch(storageFailure),
+    discard: (id: string) => oneChoiceAtATime(() => discard(id)).catch(storageFailure),
   };
 }

@@ -4,7 +4,7 @@ import type { NewNote } from '@/types/library';
 import { oneLine, toMarkup } from '../../text/toMarkup';
 import { stemOf } from '../attachments';
 import { datedTitle, inParagraphs, shortTitle } from '../noteText';
-import { toBeRead } from '../reading/job';
+import { toBeRead } from '../reading/fields';
 import { linkIn } from './links';
 import type { SharedFile, WaitingShare } from './waiting';
 
