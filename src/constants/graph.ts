@@ -1,9 +1,11 @@
 /** Sizes in points, at middle depth. */
 export const GRAPH = {
   noteRadius: 3.2,
-  hubRadius: { least: 6, most: 11 },
+  hubRadius: { minor: 4, least: 6, most: 11 },
+  /** Only this many hubs are drawn large, or their glows would run together. */
+  mainHubs: 16,
   /** Kept clear around the graph, for glows and labels. */
-  margin: { x: 24, y: 40 },
+  margin: { x: 16, y: 26 },
   /** JetBrains Mono's advance at the labels' size. */
   label: { characterWidth: 7.2, height: 16, gap: 4, longest: 18 },
   linkWidth: 0.8,
@@ -11,16 +13,16 @@ export const GRAPH = {
 
 /** From the farthest band of depth to the nearest. */
 export const DEPTH_OPACITY = {
-  dots: [0.4, 0.62, 0.85, 1],
-  links: [0.1, 0.16, 0.24, 0.32],
+  dots: [0.45, 0.66, 0.85, 1],
+  links: [0.14, 0.22, 0.3, 0.38],
 };
 
 /** Notes glow by stacked discs, since a gradient would need an element for each dot. */
 export const NOTE_HALOS = [
-  { reach: 3.3, opacity: 0.03 },
-  { reach: 2.7, opacity: 0.045 },
-  { reach: 2.15, opacity: 0.06 },
-  { reach: 1.6, opacity: 0.09 },
+  { reach: 3.4, opacity: 0.035 },
+  { reach: 2.8, opacity: 0.06 },
+  { reach: 2.25, opacity: 0.09 },
+  { reach: 1.7, opacity: 0.13 },
 ];
 
 /** A hub's core, ring and glow as one gradient, `reach` times as wide as the core. */

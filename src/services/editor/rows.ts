@@ -27,6 +27,8 @@ const TASK_OPENING = /^[\s>]*(?:(?:[-*+]|\d+[.)])\s[\s>]*)+\[(?=[ xX]\](?:\s|$))
 const EMPTY_TASK = /^\[[ xX]\]\s*$/;
 const CALLOUT = /^\[!(\w+)\][+-]? */;
 
+const withoutSpaces = (text = '') => text.replace(/\s/g, '');
+
 const breaksIn = (text: string) => text.split('\n').length - 1;
 
 function blockOf(token: MarkedToken, locate: Locate): Block | null {
@@ -68,7 +70,7 @@ function withCalloutTitle(row: Row): Row {
   return { ...row, spans: [title, ...others] };
 }
 
-/** The lexer gives no positions, but it keeps every line break, so lines are counted instead. */
+/** The lexer gives no positions, so the line breaks in its tokens are counted instead. */
 export function rowsOf(body: string, { start, end, lead }: Piece, definitions?: Links): Row[] {
   const source = lead + body.slice(start, end);
   const shift = start - lead.length;
@@ -94,9 +96,21 @@ export function rowsOf(body: string, { start, end, lead }: Piece, definitions?: 
     return at ? { at, isDone: body[at] !== ' ' } : undefined;
   }
 
-  function itemRows(item: Tokens.ListItem, label: string, line: number, outer: Gutter[]): Row[] {
+  /** The count can fall short inside nested quotes, so an item's line is confirmed by its words. */
+  let lastTaskLine = -1;
+  function lineOf(item: Tokens.ListItem, counted: number): number {
+    const opening = withoutSpaces(item.raw.split('\n', 1)[0]);
+    for (let line = Math.max(counted, lastTaskLine + 1); line < lines.length; line++) {
+      if (withoutSpaces(lines[line]).endsWith(opening)) return line;
+    }
+    return lines.length;
+  }
+
+  function itemRows(item: Tokens.ListItem, label: string, counted: number, outer: Gutter[]): Row[] {
+    const line = lineOf(item, counted);
     const isEmptyTask = EMPTY_TASK.test(item.text);
     const task = item.task || isEmptyTask ? taskOn(line) : undefined;
+    if (task) lastTaskLine = line;
     const gutters: Gutter[] = [...outer, { type: 'item' }];
     const blank: Row = { type: 'words', level: 0, spans: [], gutters, end: endOf(line) };
     const [first = blank, ...others] = isEmptyTask ? [] : walk(item.tokens, line, gutters);

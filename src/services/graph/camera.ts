@@ -49,9 +49,10 @@ export function zoomed(
   return { ...camera, zoom, x, y };
 }
 
-function radiusOf({ hub }: Dot): number {
-  const { least, most } = GRAPH.hubRadius;
-  return hub ? Math.min(most, least + 1.3 * Math.log2(hub.noteCount / 2)) : GRAPH.noteRadius;
+function radiusOf({ hub }: Dot, rank: number): number {
+  if (!hub) return GRAPH.noteRadius;
+  const { minor, least, most } = GRAPH.hubRadius;
+  return rank < GRAPH.mainHubs ? Math.min(most, least + 1.5 * Math.log2(hub.noteCount / 2)) : minor;
 }
 
 export function project({ dots, points }: Sky, camera: Camera, { width, height }: Frame): Spot[] {
@@ -70,7 +71,7 @@ export function project({ dots, points }: Sky, camera: Camera, { width, height }
       dot,
       x: width / 2 + camera.x + (x * cosYaw + z * sinYaw) * perspective * reachX,
       y: height / 2 + camera.y + (y * cosPitch + forward * sinPitch) * perspective * reachY,
-      radius: radiusOf(dot) * size * perspective,
+      radius: radiusOf(dot, place) * size * perspective,
       nearness: clamp(0.55 + depth * 0.7, 0, 1),
     };
   });

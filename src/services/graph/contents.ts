@@ -10,7 +10,7 @@ import { hashOf } from '../names/pieces';
 
 const MOST_DOTS = 300;
 /** How many hubs stay when there is no room for everything. */
-const MAIN_HUBS = 30;
+const HUBS_KEPT = 30;
 /** More would hide the dots, and slow every frame. */
 const MOST_EDGES = 600;
 
@@ -63,7 +63,7 @@ function fairShare(edges: Edge[]): Edge[] {
 /** What Home draws: everything if it fits, or else the main hubs and the newest notes. */
 export async function loadContents({ notes, index }: Core, names: Names) {
   const [noteCount, hubCount] = await Promise.all([notes.count(), countHubs(index)]);
-  const hubs = await names.hubs(Math.max(MAIN_HUBS, MOST_DOTS - noteCount));
+  const hubs = await names.hubs(Math.max(HUBS_KEPT, MOST_DOTS - noteCount));
   const newest = await notes.list({ limit: MOST_DOTS - hubs.length });
   const [mentions, wikiLinks] = await Promise.all([
     names.hubLinks(newest.map(({ id }) => id)),
@@ -88,6 +88,6 @@ export async function loadContents({ notes, index }: Core, names: Names) {
     edges,
     noteCount,
     hubCount,
-    isPartial: dots.length === MOST_DOTS && noteCount + hubCount > MOST_DOTS,
+    isPartial: dots.length < noteCount + hubCount,
   };
 }

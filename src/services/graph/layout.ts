@@ -1,12 +1,23 @@
-import { forceLink, forceManyBody, forceSimulation, forceX, forceY, forceZ } from 'd3-force-3d';
+import {
+  forceCollide,
+  forceLink,
+  forceManyBody,
+  forceSimulation,
+  forceX,
+  forceY,
+  forceZ,
+} from 'd3-force-3d';
 import { clamp, meanBy } from 'es-toolkit/math';
+import { GRAPH } from '@/constants/graph';
 import type { GraphContents, Point } from '@/types/graph';
 
-const LINK_LENGTH = 34;
-const REPULSION = { note: -45, hub: -260 };
-const GRAVITY = 0.06;
-/** Hubs keep near the plane that faces the user at first, so that they do not hide each other. */
-const HUB_FLATTENING = 0.3;
+const LINK_LENGTH = 60;
+const REPULSION = { note: -90, hub: -330 };
+const GRAVITY = 0.1;
+/** Hubs keep nearer middle depth, where they are large enough to lead. */
+const DEPTH_GRAVITY = { note: GRAVITY, hub: 0.35 };
+/** The room that a hub and its notes take, as seen from the front. */
+const HUB_ROOM = { least: 22, perLink: 5, most: 60 };
 const COOLING = 0.045;
 const COLD = 0.01;
 /** Enough for a new dot to find its place while the rest barely move. */
@@ -14,9 +25,10 @@ const GENTLE = 0.08;
 /** A tick of this many dots takes about one frame on a phone. */
 const DOTS_A_SLICE = 300;
 /** A graph smaller than this is not blown up to fill the screen. */
-const LEAST_RADIUS = 130;
-/** Under 1, it opens up the crowded middle at the cost of the sparse rim. */
-const SPREAD = 0.72;
+const LEAST_RADIUS = 110;
+/** This share of the dots spreads over most of the ball; strays are drawn in to its rim. */
+const BULK = 0.8;
+const SPREAD = 1.35;
 
 /** A new dot starts beside a neighbour that has a place; d3 scatters the others. */
 function startingPoints({ edges }: GraphContents, known: (Point | undefined)[]) {
@@ -37,11 +49,19 @@ export async function settle(
 ): Promise<Point[]> {
   const nodes = startingPoints(contents, known).map(([x, y, z] = [NaN, NaN, NaN], place) => ({
     ...{ x, y, z },
-    isHub: !!contents.dots[place]?.hub,
+    hub: contents.dots[place]?.hub,
   }));
   type Node = (typeof nodes)[number];
+  const each =
+    ({ hub, note }: typeof REPULSION) =>
+    (node: Node) =>
+      node.hub ? hub : note;
   const links = contents.edges.map(([source, target]) => ({ source, target }));
   const newcomers = known.filter((point) => !point).length;
+  // In two dimensions, so that no hub hides another until the graph is turned.
+  const hubsApart = forceCollide<Node>(({ hub }) =>
+    Math.min(HUB_ROOM.most, HUB_ROOM.least + HUB_ROOM.perLink * (hub?.noteCount ?? 0)),
+  ).strength(0.5);
   const simulation = forceSimulation(nodes, 3)
     .stop()
     .alpha(clamp((4 * (newcomers + 1)) / nodes.length, GENTLE, 1))
@@ -52,14 +72,17 @@ export async function settle(
       forceManyBody<Node>()
         .theta(1.2)
         .distanceMin(LINK_LENGTH / 4)
-        .strength(({ isHub }) => (isHub ? REPULSION.hub : REPULSION.note)),
+        .strength(each(REPULSION)),
     )
+    .force('hubsApart', (alpha) => hubsApart(alpha))
     .force('x', forceX<Node>().strength(GRAVITY))
     .force('y', forceY<Node>().strength(GRAVITY))
-    .force(
-      'z',
-      forceZ<Node>().strength(({ isHub }) => (isHub ? HUB_FLATTENING : GRAVITY)),
-    );
+    .force('z', forceZ<Node>().strength(each(DEPTH_GRAVITY)));
+  hubsApart.initialize?.(
+    nodes.slice(0, GRAPH.mainHubs).filter(({ hub }) => hub),
+    simulation.randomSource(),
+    2,
+  );
   while (simulation.alpha() > COLD) {
     await pause();
     simulation.tick(Math.max(1, Math.floor(DOTS_A_SLICE / nodes.length)));
@@ -72,10 +95,11 @@ export function intoUnitBall(points: Point[]): Point[] {
   const middle = (axis: 0 | 1 | 2) => meanBy(points, (point) => point[axis]);
   const [midX, midY, midZ] = [middle(0), middle(1), middle(2)];
   const centred = points.map(([x, y, z]): Point => [x - midX, y - midY, z - midZ]);
-  const radius = Math.max(LEAST_RADIUS, ...centred.map((point) => Math.hypot(...point)));
+  const distances = centred.map((point) => Math.hypot(...point)).sort((a, b) => a - b);
+  const radius = Math.max(LEAST_RADIUS, distances[Math.floor(distances.length * BULK)] ?? 0);
   return centred.map(([x, y, z]) => {
     const distance = Math.hypot(x, y, z) || 1;
-    const scale = (distance / radius) ** SPREAD / distance;
+    const scale = Math.tanh((SPREAD * distance) / radius) / distance;
     return [x * scale, y * scale, z * scale];
   });
 }

@@ -4,6 +4,8 @@ import type { Edge } from '@/types/graph';
 import type { Spot } from './camera';
 
 const BANDS = DEPTH_OPACITY.dots.length;
+/** Beyond this many, links fade so that the dots still lead. */
+const FULL_STRENGTH_LINKS = 100;
 
 const bandOf = (nearness: number) => Math.min(BANDS - 1, Math.floor(nearness * BANDS));
 
@@ -20,7 +22,8 @@ function disc({ x, y }: Spot, radius: number): string {
 /** The links as one path for each band of depth. */
 export function linkPaths(spots: Spot[], edges: Edge[]) {
   const ends = spots.map(({ x, y }) => `${units(x)} ${units(y)}`);
-  const paths = DEPTH_OPACITY.links.map((opacity) => ({ opacity, d: '' }));
+  const thinning = Math.min(1, (FULL_STRENGTH_LINKS / edges.length) ** 0.4);
+  const paths = DEPTH_OPACITY.links.map((opacity) => ({ opacity: opacity * thinning, d: '' }));
   for (const edge of edges) {
     const nearness = ((spots[edge[0]]?.nearness ?? 0) + (spots[edge[1]]?.nearness ?? 0)) / 2;
     const path = paths[bandOf(nearness)];
