@@ -9,5 +9,9 @@ export function VoiceProblem({ problem }: { problem: VoiceFailure | null }) {
   const language = useStore(useServices().listen.language);
   if (!problem) return null;
   const isSetUp = problem.reason !== 'denied' && problem.reason !== 'language';
-  return isSetUp ? <Banner message={problem.message} /> : <SpeechBanner language={language} />;
+  return isSetUp ? (
+    <Banner message={problem.message} />
+  ) : (
+    <SpeechBanner language={language} isForDictation />
+  );
 }

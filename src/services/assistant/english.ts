@@ -17,6 +17,7 @@ export const ENGLISH: Phrasebook = {
     mode, please, thanks`),
   courtesies: list(`please, hey, hi, ok, okay, oh, and, also, just, starkept, i want you to,
     i need you to, i'd like you to`),
+  thanks: list('please, thanks, thank you'),
   requests: list('can you, could you, will you, would you'),
   connectives: list('that, this:, the following:'),
   questionWords: list('what, when, where, who, whom, whose, which, why, how, whether'),

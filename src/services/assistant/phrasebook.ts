@@ -7,6 +7,8 @@ export interface Phrasebook {
   recorded: string[];
   /** Openings that add nothing. */
   courtesies: string[];
+  /** Endings that add nothing, after a comma. */
+  thanks: string[];
   /** Openings that make a request of what ends in a question mark. */
   requests: string[];
   /** What stands between "remember" and the fact. */
@@ -47,6 +49,7 @@ export function createRequestReader(book: Phrasebook): (text: string) => Request
   const asking = opening(anyOf([...book.questionWords, ...book.questionOpeners]));
   const reminiscing = opening(anyOf([...book.questionWords, ...book.reminiscing]));
   const sentenceOpener = opening(`${anyOf(book.sentenceOpeners)}[\\s'’]`);
+  const thanks = new RegExp(`,\\s+${anyOf(book.thanks)}${PAUSE}*$`, 'iu');
   const whole = (phrases: string[]) =>
     opening(`${anyOf(phrases)}(?:${PAUSE}+${anyOf(book.recorded)})*${PAUSE}*$`);
   const wholePhrases = (['startListening', 'stopListening', 'cancel'] as const).map(
@@ -61,7 +64,7 @@ export function createRequestReader(book: Phrasebook): (text: string) => Request
       const action = wholePhrases.find(([, pattern]) => pattern.test(words))?.[0];
       return { action: action ?? (isAsked || asking.test(words) ? 'question' : 'other') };
     }
-    const rest = words.slice(command.length);
+    const rest = words.slice(command.length).replace(thanks, '');
     const isIntroduced = endsInConnective.test(command);
     const stated = isIntroduced ? rest : rest.replace(connective, '');
     const fact = (isAsked ? stated : stated.replace(/\?+$/, '')).replace(/^\?+$/, '');

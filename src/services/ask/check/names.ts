@@ -4,8 +4,23 @@ import { stemOf } from '../words';
 
 const CAPITALISED = /\p{L}*\p{Lu}[\p{L}\p{M}]*/gu;
 const OPENS_SENTENCE = /(?:^|[.!?:] )[^\p{L}\p{N}]*$/u;
-/** An address, or letters and figures together: `12A`, `TP1353`. */
-const CODE = /[\w.+-]+@[\w.-]*\w|\b[a-z][\w-]+(?:\.[a-z]{2,})+\b|\b(?:[a-z]+\d|\d+[a-z])[a-z\d]*/gi;
+const CODE = new RegExp(
+  [
+    // A mail or web address.
+    /[\w.+-]+@[\w.-]*\w|\b[a-z][\w-]+(?:\.[a-z]{2,})+\b/,
+    // Letters and figures together: `12A`, `amber-otter-52`.
+    /\b(?:(?:[a-z]+[-_]){2,}\d|[a-z]+\d|\d+[a-z])[a-z\d]*/,
+    // One word in quote marks.
+    /(?<=["“`])[\w-]+(?=[.,]?["”`])/,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+  'gi',
+);
+/** As a statement's first word, these are people. */
+const ALSO_NAMES = new Set(['will', 'may']);
+const NAME_TAG = /Name|Person|Place|City|Country|Region|Organization|Proper|Month|WeekDay/;
+const COMMON_ENDING = /...(?:tion|ment|ness|rent|able|ous|ive|ful|ing|[at]ely|[nc]tly|ally)s?$/;
 /** A number with its unit or ending, which is compared by value. */
 const MEASURE = /^\d+(?:st|nd|rd|th|s|k|bn|[kcm]?m|[km]?g|m?l|h|min|[kMGT]B)$/;
 
@@ -22,14 +37,14 @@ export function unsupportedCodes(claim: string, evidence: string): string[] {
 
 /** A sentence's first word has a capital anyway, so only a dictionary can say that it is no name. */
 async function isCommonWord(word: string): Promise<boolean> {
+  if (STOP_WORDS.has(word)) return !ALSO_NAMES.has(word);
   const { default: nlp } = await import('compromise/two');
   const { one, two } = nlp.model() as Record<string, Record<string, Record<string, unknown>>>;
   const tags = [word, word.replace(/(?:s|ly|e?d|ing)$/, '')]
     .map((form) => [one?.lexicon?.[form], two?.switches?.[form]].join(''))
     .find(Boolean);
-  return (
-    !!tags && !/Name|Person|Place|City|Country|Region|Organization|Proper|Month|WeekDay/.test(tags)
-  );
+  // The dictionary leaves out words that their ending gives away.
+  return tags ? !NAME_TAG.test(tags) : COMMON_ENDING.test(word);
 }
 
 /** The capitalised words of `claim` that `evidence` does not hold. */
@@ -40,10 +55,12 @@ export async function unsupportedNames(claim: string, evidence: string): Promise
   const text = claim.replace(/\b(\p{L}{1,2})-(?=\p{L})/gu, '$1');
   for (const { 0: written, index } of text.matchAll(CAPITALISED)) {
     // Chinese runs on into a Latin name with no space between.
-    const word = foldedWords(written).find((each) => each.length > 1 && !held.has(stemOf(each)));
-    if (!word) continue;
+    const word = foldedWords(written).find(
+      (each) => each !== each.toUpperCase() && !held.has(stemOf(each)),
+    );
+    if (!word || word === 'i') continue;
     const isFirst = OPENS_SENTENCE.test(text.slice(0, index));
-    if (!isFirst || !(STOP_WORDS.has(word) || (await isCommonWord(word)))) names.push(written);
+    if (!isFirst || !(await isCommonWord(word))) names.push(written);
   }
   return names;
 }

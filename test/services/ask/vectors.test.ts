@@ -1,0 +1,90 @@
+import { expect, test } from 'vitest';
+import { hashOf } from '@/services/names/pieces';
+import { succeed } from '@/types/result';
+import { toUnitLength } from '../../../modules/intelligence/src/vectors';
+import { must } from '../../support/phone';
+import { phoneWith } from './support';
+
+function noise(text, length = 128, centre = 0.5) {
+  let seed = (hashOf(text) >>> 2) + 1;
+  const random = () => (seed = (seed * 48271) % 2147483647) / 2147483647;
+  return toUnitLength(Float32Array.from({ length }, () => random() - centre));
+}
+
+const knowsBicycles = (text) => noise(/bike|bicycle/.test(text) ? 'two wheels' : text);
+const paragraphs = (count) =>
+  Array.from({ length: count }, (_, n) => `Entry ${n}. ${'Nothing to report. '.repeat(15)}`).join(
+    '\n\n',
+  );
+
+async function withEmbedder(notes, vectorOf = knowsBicycles) {
+  const embedder = { model: 'first', texts: [] };
+  const prepare = ({ intelligence }) => {
+    intelligence.extractEntities = async () => succeed([]);
+    intelligence.embed = async (text) => {
+      embedder.texts.push(text);
+      return succeed({ model: embedder.model, vector: vectorOf(text) });
+    };
+  };
+  const phone = await phoneWith(notes, { prepare });
+  const stored = () =>
+    phone.services.index.query('SELECT model, count(*) AS count FROM vectors GROUP BY 1');
+  return { phone, embedder, stored };
+}
+
+test.each([1, 4500])(
+  'a strong vector match needs no shared word, among %d passages',
+  async (count) => {
+    const { phone } = await withEmbedder([
+      `Log\n${paragraphs(count)}`,
+      'The bicycle stands in the cellar',
+    ]);
+    expect((await phone.ask('where is my bike')).titles[0]).toBe(
+      'The bicycle stands in the cellar',
+    );
+  },
+);
+
+test.each([
+  ['noisy', (text) => noise(text, 16)],
+  ['uncentred', (text) => noise(text, 128, 0)],
+  ['all the same', () => noise('')],
+])('vectors that are %s change no result', async (_, vectorOf) => {
+  const { phone } = await withEmbedder(
+    [`Log\n${paragraphs(60)}`, 'Gate code\nIt is 7781'],
+    vectorOf,
+  );
+  expect((await phone.ask('what is the gate code')).titles[0]).toBe('Gate code');
+  expect((await phone.ask('where is my bike')).titles).toEqual([]);
+});
+
+test('only changed passages are embedded again, and a deleted note leaves no vector', async () => {
+  const { phone, embedder, stored } = await withEmbedder([
+    [`Log\n${paragraphs(40)}`, { id: 'log' }],
+  ]);
+  embedder.texts.length = 0;
+  const edit = ({ body }) => ({ body: body.replace('Entry 7.', 'Entry 7, about a bicycle.') });
+  must(await phone.services.notes.update('log', edit));
+  await phone.settle();
+  expect(embedder.texts).toEqual([expect.stringContaining('bicycle')]);
+  expect(await stored()).toEqual([{ model: 'first', count: 40 }]);
+  must(await phone.services.notes.remove('log'));
+  await phone.settle();
+  expect(await stored()).toEqual([]);
+});
+
+test('a new embedding model replaces every vector', async () => {
+  const { phone, embedder, stored } = await withEmbedder([
+    'The bicycle stands in the cellar',
+    'Soup',
+  ]);
+  embedder.model = 'second';
+  await phone.restart();
+  expect(await stored()).toEqual([{ model: 'second', count: 2 }]);
+});
+
+test('with no embedder, no note counts as unread', async () => {
+  const prepare = ({ intelligence }) => intelligence.switches.setState({ hasEmbedder: false });
+  const phone = await phoneWith(['Gate code\nIt is 7781'], { prepare });
+  expect(await phone.ask('gate code')).toMatchObject({ text: 'It is 7781', unread: 0 });
+});
