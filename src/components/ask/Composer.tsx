@@ -30,6 +30,7 @@ function RoundButton({ label, ...rest }: TouchableProps & { label: keyof typeof 
 
 interface Props {
   text: string;
+  placeholder?: string;
   onChangeText(text: string): void;
   onSend(): void;
   onSpeak(): void;
@@ -37,14 +38,21 @@ interface Props {
   onStop?(): void;
 }
 
-export function Composer({ text, onChangeText, onSend, onSpeak, onStop }: Props) {
+export function Composer({
+  text,
+  placeholder = 'Ask, or “remember…”',
+  onChangeText,
+  onSend,
+  onSpeak,
+  onStop,
+}: Props) {
   const [isFocused, setIsFocused] = useState(false);
   const hasText = text.trim() !== '';
   return (
     <View style={[styles.bar, isFocused && styles.focused]}>
       <BareInput
         aria-label="Ask or remember"
-        placeholder="Ask, or say “remember…”"
+        placeholder={placeholder}
         value={text}
         onChangeText={onChangeText}
         enterKeyHint="send"

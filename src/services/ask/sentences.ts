@@ -1,13 +1,11 @@
 import type { Note, TextRange } from '@/types/note';
 import { meetingLines, type MeetingLine, type MeetingSection } from '../meetings/file/places';
 import { plainText } from '../text/plainText';
+import { splitSentences } from '../text/sentences';
 import { propertyLines } from './passages';
 
 /** How far a range grows to take in the whole of its first and last sentence. */
 const REACH = 400;
-/** A long line that runs on in lower case was wrapped by an editor, and is one sentence. */
-const SENTENCE_END =
-  /[.!?]["”’)*_]*(?<!\b(?:Dr|Mrs?|Ms|St|Prof|No|vs|e\.g|i\.e|[A-Z])\.|(?:^|\n) *\d+\.) +(?![a-z])|[。！？]|\n(?:(?![a-z]+ )|(?<![^\n]{60}[\w,]\n))/g;
 
 const LABELS: Partial<Record<MeetingSection, string>> = {
   decisions: 'Decided',
@@ -21,16 +19,6 @@ export interface Sentence extends TextRange {
   /** Who said it, or what it is in a meeting's notes. */
   label: string;
   startMs: number | null;
-}
-
-function splitSentences(text: string): TextRange[] {
-  const ends = [...text.matchAll(SENTENCE_END)].map((match) => match.index + match[0].length);
-  return [...ends, text.length].flatMap((end, place) => {
-    const start = ends[place - 1] ?? 0;
-    const piece = text.slice(start, end);
-    const first = piece.search(/\S/);
-    return first < 0 ? [] : { start: start + first, end: start + piece.trimEnd().length };
-  });
 }
 
 const overlaps = (range: TextRange) => (other: TextRange) =>

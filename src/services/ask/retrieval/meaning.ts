@@ -1,53 +1,83 @@
 import { clamp, mean, median } from 'es-toolkit/math';
+import type { Question } from '../question';
 import type { Similarities } from '../vectors/nearest';
 import { contentStems } from '../words';
 import type { Candidate } from './keywords';
 
 /** The cosine below which a passage is not a match by its vector. */
 const FLOOR = 0.3;
-const MOST_MATCHES = 24;
+/** A name has no paraphrase, and a long question would share some word with its answer. */
+const HIGHER_FLOOR = { missingName: 0.15, aWord: 0.05, fromWord: 3, mostForWords: 0.2 };
+const MOST_MATCHES = 16;
 /** With fewer passages than this, what chance gives cannot be told. */
 const LEAST_SAMPLE = 20;
-/** How many standard deviations above chance a match must stand to count with no shared word. */
-const STANDS_OUT = 3.5;
+const LEAST_DEVIATIONS = 3;
+const LEAST_MARGIN = 0.2;
 const WITNESSES = 5;
 /** Likeness beyond shared words that is still only noise. */
-const NOISE = 0.15;
-const WEIGHT = 1;
+const NOISE = 0.1;
 
-/** Judges how far this question's vector can be believed, and what it adds to a passage. */
-export function weighMeaning(question: string, similar: Similarities, byKeywords: number[]) {
-  const { byPassage, sample } = similar;
-  const isKnown = sample.length >= LEAST_SAMPLE;
-  const usual = isKnown ? median(sample) : 0;
-  const spread = isKnown ? 1.25 * mean(sample.map((value) => Math.abs(value - usual))) + 0.001 : 0;
-  // An embedder that cannot tell the best keyword matches from chance is not worth blending in.
-  const witnesses = byKeywords.slice(0, WITNESSES).flatMap((id) => byPassage.get(id) ?? []);
-  const agreement = (mean(witnesses) - usual) / spread;
-  const trust = isKnown && witnesses.length > 0 ? clamp(agreement - 1, 0, 1) : 1;
-  const asked = contentStems(question);
-  const matches = new Map(
-    [...byPassage]
-      .filter(([, cosine]) => cosine >= FLOOR)
-      .sort((a, b) => b[1] - a[1])
-      .slice(0, MOST_MATCHES),
-  );
-  const standsOut = (cosine: number) => cosine >= usual + STANDS_OUT * spread;
+/** The passages that a question's vector finds, nearest first. */
+export const matchesOf = ({ byPassage }: Similarities) =>
+  [...byPassage]
+    .filter(([, cosine]) => cosine >= FLOOR)
+    .sort((a, b) => b[1] - a[1])
+    .slice(0, MOST_MATCHES)
+    .map(([id]) => id);
 
+/** What an unrelated passage scores, and what the luckiest of them all might. */
+function chanceOf({ sample, count }: Similarities) {
+  if (sample.length < LEAST_SAMPLE) return { usual: 0, spread: 0, luckiest: 0 };
+  const usual = median(sample);
+  // A standard deviation that one true match in the sample hardly moves.
+  const spread = 1.25 * mean(sample.map((cosine) => Math.abs(cosine - usual)));
+  const deviations = Math.max(LEAST_DEVIATIONS, Math.sqrt(2 * Math.log(count)));
+  const isAllNoise = 2 * spread > FLOOR;
   return {
-    ids: [...matches].flatMap(([id, cosine]) => (trust > 0 || standsOut(cosine) ? id : [])),
-    of({ id, title, words }: Candidate) {
-      const cosine = matches.get(id);
-      if (cosine === undefined) return { score: 0, isStrong: false };
-      // Shared words make vectors alike too, and the keyword score has counted those better.
-      const held = contentStems(`${title} ${words}`);
-      const shared = [...asked].filter((stem) => held.has(stem)).length;
-      const beyondWords = cosine - shared / Math.sqrt(asked.size * held.size || 1);
-      const isStrong = beyondWords >= FLOOR && standsOut(cosine);
-      return {
-        score: WEIGHT * (isStrong ? 1 : trust) * Math.max(0, beyondWords - NOISE),
-        isStrong,
-      };
-    },
+    usual,
+    spread,
+    luckiest: isAllNoise ? Infinity : usual + Math.max(LEAST_MARGIN, deviations * spread),
+  };
+}
+
+/**
+ * What its vector adds to each passage, as far as the embedder has earned trust on this question.
+ * A strong match counts in full, and needs no shared word.
+ */
+export function weighMeaning(
+  question: Question,
+  similar: Similarities,
+  byKeywords: number[],
+  candidates: Candidate[],
+) {
+  const { byPassage } = similar;
+  const { usual, spread, luckiest } = chanceOf(similar);
+  const asked = contentStems(question.text);
+  const { missingName, aWord, fromWord, mostForWords } = HIGHER_FLOOR;
+  const floor = FLOOR + clamp(aWord * (asked.size - fromWord), 0, mostForWords);
+
+  const matches = matchesOf(similar).map((id) => {
+    const { title = '', words = '' } = candidates.find((each) => each.id === id) ?? {};
+    const held = contentStems(`${title} ${words}`);
+    const shared = [...asked].filter((stem) => held.has(stem)).length;
+    const cosine = byPassage.get(id) ?? 0;
+    const beyondWords = cosine - shared / Math.sqrt(asked.size * held.size || 1);
+    const lacksName = question.terms.some(({ stem, isName }) => isName && !held.has(stem));
+    const isStrong = cosine >= luckiest && beyondWords >= floor + (lacksName ? missingName : 0);
+    return { id, beyondWords, isStrong };
+  });
+
+  // It must see more than shared words, which the keyword score counts better,
+  const insight = mean(matches.slice(0, WITNESSES).map(({ beyondWords }) => beyondWords)) / NOISE;
+  // and it must tell the best keyword matches from chance.
+  const witnesses = byKeywords.slice(0, WITNESSES).flatMap((id) => byPassage.get(id) ?? []);
+  const agreement = luckiest === Infinity ? 0 : (mean(witnesses) - usual) / spread;
+  const trust = clamp(insight - 1, 0, 1) * clamp(agreement - 1, 0, 1) || 0;
+
+  return (id: number) => {
+    const isStrong = matches.some((match) => match.id === id && match.isStrong);
+    // A note saved a moment ago has no vector yet, and must not lose by that.
+    const cosine = byPassage.get(id) ?? (mean(witnesses) || 0);
+    return { likeness: (isStrong ? 1 : trust) * Math.max(0, cosine - usual), isStrong };
   };
 }

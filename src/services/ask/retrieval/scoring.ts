@@ -10,11 +10,9 @@ const LENGTH_DISCOUNT = 0.5;
 /** Each against a passage's own BM25. */
 const WEIGHTS = { note: 0.6, pair: 0.3, sentence: 0.3, dated: 0.8, neighbour: 0.15 };
 
-export interface ScoredPassage extends Candidate {
+interface ScoredPassage extends Candidate {
   score: number;
-  /** The share of the question's need that it and its title meet. */
-  coverage: number;
-  /** The same of its best sentence. */
+  /** The share of the question's need that its best sentence meets. */
   sentenceCoverage: number;
 }
 
@@ -79,8 +77,7 @@ export function createScorer(terms: WeighedTerm[], passagesANote: number, asksWh
         sentenceCoverage = Math.max(sentenceCoverage, total(bits, 'need'));
       }
       const score = own + together + WEIGHTS.pair * pairWorth(pairs) + WEIGHTS.note * noteScore;
-      const coverage = total(all | title.all, 'need');
-      return { ...candidate, score: score / scale, coverage, sentenceCoverage };
+      return { ...candidate, score: score / scale, sentenceCoverage };
     });
     return { passages, coverage: total(inNote, 'need'), titleCoverage: total(title.all, 'need') };
   };

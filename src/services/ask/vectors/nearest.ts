@@ -14,6 +14,8 @@ export interface Similarities {
   byPassage: Map<number, number>;
   /** Cosines of passages taken evenly from the library: what chance alone gives. */
   sample: number[];
+  /** How many passages were compared. */
+  count: number;
 }
 
 async function scanSketches(index: Index, { model, vector }: Embedding, keys: number[] | null) {
@@ -21,6 +23,7 @@ async function scanSketches(index: Index, { model, vector }: Embedding, keys: nu
   const scope = keys ? `AND passage >> ${PLACE_BITS} IN ${LIST}` : '';
   let nearest: { id: number; distance: number }[] = [];
   const spread: number[] = [];
+  let count = 0;
   for (let after: number | undefined = -1; after !== undefined;) {
     const [page] = await index.query<{ ids: string; sketches: Uint8Array | null }>(
       `SELECT json_group_array(passage) AS ids, CAST(group_concat(sketch, '') AS BLOB) AS sketches
@@ -38,9 +41,10 @@ async function scanSketches(index: Index, { model, vector }: Embedding, keys: nu
     }
     nearest = nearest.sort((a, b) => a.distance - b.distance || b.id - a.id).slice(0, SHORTLIST);
     spread.push(...takeEvenly(ids));
+    count += ids.length;
     after = ids[PAGE - 1];
   }
-  return { nearest: nearest.map(({ id }) => id), sample: takeEvenly(spread) };
+  return { nearest: nearest.map(({ id }) => id), sample: takeEvenly(spread), count };
 }
 
 function takeEvenly(ids: number[]): number[] {
@@ -54,11 +58,11 @@ export async function findNearest(
   question: Embedding,
   { also, keys }: { also: number[]; keys: number[] | null },
 ): Promise<Similarities> {
-  const { nearest, sample } = await scanSketches(index, question, keys);
+  const { nearest, sample, count } = await scanSketches(index, question, keys);
   const rows = await index.query<{ passage: number; vector: Uint8Array }>(
     `SELECT passage, vector FROM vectors WHERE model = ? AND passage IN ${LIST}`,
     [question.model, list([...nearest, ...sample, ...also])],
   );
   const byPassage = new Map(rows.map((row) => [row.passage, cosine(question.vector, row.vector)]));
-  return { byPassage, sample: sample.flatMap((id) => byPassage.get(id) ?? []) };
+  return { byPassage, count, sample: sample.flatMap((id) => byPassage.get(id) ?? []) };
 }
