@@ -13,7 +13,7 @@ import { IconButton } from '../common/IconButton';
 import { SectionLabel } from '../common/SectionLabel';
 import { ReplyBubble } from './Bubbles';
 import { SourceCard } from './SourceCard';
-import { Statements } from './Statements';
+import { isOnlyCards, Statements } from './Statements';
 
 interface Props {
   answer: Answer;
@@ -91,13 +91,19 @@ const OUTCOMES = {
 export function AnswerView(props: Props) {
   const { answer, onOpen } = props;
   const { Lead, label } = OUTCOMES[answer.outcome];
+  const isCited = answer.outcome === 'answered' && !isOnlyCards(answer);
   const cards = [...answer.sources, ...answer.close];
   return (
     <>
       <Lead {...props} />
       {label && cards.length > 0 && <SectionLabel>{label}</SectionLabel>}
       {cards.map((source, place) => (
-        <SourceCard key={place} source={source} place={label ? undefined : place} onOpen={onOpen} />
+        <SourceCard
+          key={place}
+          source={source}
+          place={isCited ? place : undefined}
+          onOpen={onOpen}
+        />
       ))}
     </>
   );

@@ -40,7 +40,7 @@ interface Props {
 
 export function Composer({
   text,
-  placeholder = 'Ask, or “remember…”',
+  placeholder = 'Ask or remember…',
   onChangeText,
   onSend,
   onSpeak,

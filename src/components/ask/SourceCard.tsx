@@ -10,6 +10,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Marked } from '../common/Marked';
+import { NoteTile } from '../notes/NoteTile';
 import { Citation } from './Citation';
 
 interface Props {
@@ -36,7 +37,7 @@ export function SourceCard({ source: { note, quote, range, startMs }, place, onO
         ) : (
           <Citation place={place} />
         )}
-        <AppText variant="strong" numberOfLines={1} style={styles.title}>
+        <AppText variant="strong" numberOfLines={1} style={styles.fill}>
           {quote.text === note.title ? label : note.title}
         </AppText>
         {startMs === null ? (
@@ -50,9 +51,12 @@ export function SourceCard({ source: { note, quote, range, startMs }, place, onO
           </View>
         )}
       </View>
-      <AppText variant="secondary">
-        “<Marked {...quote} />”
-      </AppText>
+      <View style={styles.row}>
+        {!!note.thumbnail && <NoteTile note={note} />}
+        <AppText variant="secondary" style={styles.fill}>
+          “<Marked {...quote} />”
+        </AppText>
+      </View>
     </Card>
   );
 }
@@ -60,6 +64,6 @@ export function SourceCard({ source: { note, quote, range, startMs }, place, onO
 const styles = StyleSheet.create({
   card: { gap: space.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { flex: 1 },
+  fill: { flex: 1 },
   moment: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

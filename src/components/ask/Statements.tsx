@@ -18,8 +18,17 @@ function Cited({ text, sources }: Statement) {
   );
 }
 
+/** A list with an item for each note says no more than those notes' cards do. */
+export const isOnlyCards = ({ heading, statements, sources, retrieved }: Answer) =>
+  !!heading &&
+  retrieved.length === statements.length &&
+  sources.every(({ note, quote }, place) =>
+    [note.title, quote.text].includes(statements[place]?.text ?? ''),
+  );
+
 /** An answer's words with their citations: a paragraph, or a list under its heading. */
-export function Statements({ answer: { heading, statements, sources } }: { answer: Answer }) {
+export function Statements({ answer }: { answer: Answer }) {
+  const { heading, statements } = answer;
   if (!heading) {
     return (
       <AppText>
@@ -29,9 +38,7 @@ export function Statements({ answer: { heading, statements, sources } }: { answe
       </AppText>
     );
   }
-  // A list of notes is already there, as the cards below.
-  const isOfNotes = statements.every(({ text }, place) => text === sources[place]?.note.title);
-  if (isOfNotes) return <AppText>{heading}</AppText>;
+  if (isOnlyCards(answer)) return <AppText>{heading}</AppText>;
   return (
     <>
       <AppText variant="control" color={colors.textSoft}>

@@ -43,9 +43,17 @@ export const WORD_FAMILIES = `become became, begin began begun, break broke brok
   .split(/,\s*/)
   .map(words);
 
-export const WHEN_QUESTION = /^\W*(?:and )?(?:when|(?:what|which) (?:year|date|day|time))\b/i;
-export const TIME_WORD =
-  /^(?:yesterday|today|tomorrow|tonight|ago|last|next|weeks?|weekend|months?|years?|\w{3,}day|\d{4})$/;
+/** Questions whose answer holds a word of a known sort, and folded words of that sort. */
+export const EXPECTED_WORDS: [RegExp, RegExp][] = [
+  [
+    /^\W*(?:and )?(?:when|(?:what|which) (?:year|date|day|time))\b/i,
+    /^(?:\d|(?:yesterday|today|tomorrow|tonight|ago|last|next|weeks?|weekend|months?|years?|\w{3,}day)$)/,
+  ],
+  [
+    /\b(?:how (?:much|many|old|far)|number|code|pin)\b/i,
+    /\d|^(?:two|three|four|five|six|seven|eight|nine|ten|twenty|hundred|thousand|million)$/,
+  ],
+];
 
 /** Words about the notes themselves, rather than what they say. */
 export const NOTING =
@@ -89,3 +97,10 @@ export const ASKS_FOR_DETAIL = /\b(?:when|where|who|whose|why|how(?! many| about
 export const CONTINUES = /^\W*(?:and|also|but|then|what about|how about)\b/i;
 export const REFERS_BACK =
   /\b(?:it|its|he|she|they|him|her|his|them|their|those|else)\b|\b(?:that|this|there|then)(?: one)?\W*$|\b(?:is|was|does|did|will|of|for|in|at|about) that\b/i;
+
+/** "What do I run on Tuesday" is about what notes say of Tuesdays, not about last Tuesday's notes. */
+export const PRESENT_TENSE =
+  /^(?!.*\b(?:did|was|were|had|last|from)\b).*\b(?:do|does|is|are|am|will|should)\b/i;
+export const ASKS_FOR_ALL = /\b(?:what do (?:i|we|you) (?:know|have)|everything|all) about\b/i;
+/** Sorts of recording that a title is likely to name. */
+export const TITLED_SORT = /\b(?:lecture|class)\b/i;

@@ -1,7 +1,8 @@
 import type { Answer, SayOptions } from '@/types/assistant';
 import type { Core } from '../core';
+import { ASKS_FOR_ALL } from './english';
 import { readNotes, type Found } from './excerpts';
-import { listNotes, readSection, type Overview } from './overview';
+import { gather, listNotes, readSection, type Overview } from './overview';
 import { propertyLines } from './passages';
 import { carryOver, hasSubject, leaningOf, readQuestion, type Question } from './question';
 import { retrieve, TOP_NOTES } from './retrieval';
@@ -79,6 +80,14 @@ export function createLookUp({ index, device }: Core, vectors: Vectors) {
     if (!isAnyRelevant && given.length === 0) {
       const close = hits.filter(({ coverage }) => coverage >= CLOSE_COVERAGE);
       return { ...findings, close: await readNotes(index, close.slice(0, CLOSE_NOTES)) };
+    }
+
+    if (given.length === 0 && ASKS_FOR_ALL.test(text)) {
+      const relevant = await readNotes(
+        index,
+        hits.filter(({ isRelevant }) => isRelevant),
+      );
+      if (relevant.length > 0) return { ...findings, overview: gather(relevant, question) };
     }
 
     const matched = hits.filter(({ key }) => isAnyRelevant || given.includes(key));

@@ -11,6 +11,7 @@ import { lineAsSentence } from './sentences';
 
 const MOST_MEETINGS = 4;
 const MOST_LINES = 12;
+const MOST_GATHERED = 6;
 const OPENING = { start: 0, end: 200 };
 
 const HEADINGS: Partial<Record<MeetingSection, string>> = {
@@ -89,4 +90,13 @@ export async function listNotes(index: Index, question: Question, keys: number[]
 export function readOpening(found: Found): Overview {
   const source = bestSentenceOf({ ...found, passages: [OPENING] }, []);
   return toOverview(`“${found.note.title}” begins:`, [{ text: source.quote.text, source }]);
+}
+
+/** "What do I know about Lisbon": what each note says of it. */
+export function gather(found: Found[], { terms }: Question): Overview {
+  const sources = found.slice(0, MOST_GATHERED).map((each) => bestSentenceOf(each, terms));
+  return toOverview(
+    'Here is what your notes say:',
+    sources.map((source) => ({ text: source.quote.text, source })),
+  );
 }

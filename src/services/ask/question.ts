@@ -4,7 +4,7 @@ import { findPeriod } from '../calendar/periods';
 import type { MeetingSection } from '../meetings/file/places';
 import { foldedWords } from '../text/fold';
 import * as english from './english';
-import { contentStems, formsOf, stemOf } from './words';
+import { contentStems, formsOf, joinPrefixes, stemOf } from './words';
 
 const MOST_TERMS = 24;
 const LIGHT_WEIGHT = 0.3;
@@ -54,15 +54,16 @@ function termsOf(text: string, subject: Set<string>): Term[] {
 
 /** Parts a question into what it is about, and when and in what kind of note to look. */
 export function readQuestion(text: string, now: number): Question {
-  const period = findPeriod(text, now);
+  const named = findPeriod(text, now);
+  // "In 1973" or "on Friday" may be what a note says rather than when it was made.
+  const isNamedDate = /\d{4}/.test(named?.label ?? '');
+  const isComing = isNamedDate && !/\d{4}/.test(text) && english.PRESENT_TENSE.test(text);
+  const period = isComing ? null : named;
   const undated = period?.rest ?? text;
   const kinds = english.KIND_PHRASES.filter(([phrase]) => has(text, phrase));
   const sections = english.SECTION_PHRASES.filter(([phrase]) => has(undated, phrase));
-  // The index also holds "Wi-Fi" and "e-mail" as one word.
   const without = (words: string, phrases: RegExp[]) =>
-    phrases
-      .reduce((left, phrase) => left.replace(phrase, ' '), words)
-      .replace(/\b([a-z]{1,2})-(?=[a-z]+\b(?!-))/gi, '$1');
+    joinPrefixes(phrases.reduce((left, phrase) => left.replace(phrase, ' '), words));
   const unsaid = [english.LATEST, english.NOTING];
   const framing = [...kinds, ...sections].map(([phrase]) => phrase);
   const dateless = contentStems(without(undated, []));
@@ -70,8 +71,6 @@ export function readQuestion(text: string, now: number): Question {
     without(text, [english.LATEST, ...framing, ...unsaid, english.FILLER]),
   );
   const subject = new Set([...unframed].filter((stem) => dateless.has(stem)));
-  // "In 1973" or "on Friday" may be what a note says rather than when it was made.
-  const isNamedDate = /\d{4}/.test(period?.label ?? '');
   return {
     text,
     terms: termsOf(without(isNamedDate ? text : undated, unsaid), subject),

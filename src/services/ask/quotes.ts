@@ -11,6 +11,7 @@ import { contentStems, stemOf } from './words';
 
 const FOLDED_WORD = new RegExp(`[${FOLDED_LETTERS}]+`, 'g');
 const LONGEST_QUOTE = 360;
+const FEW_WORDS = 4;
 const LEAD_IN = 80;
 /** A number that both hold says more than any shared word. */
 const NUMBER_WORTH = 3;
@@ -85,7 +86,8 @@ export function supportFor(claim: string, excerpt: Excerpt, question: string): S
   if (!best) return null;
   // Marking a whole sentence points at nothing.
   const isEchoed = [...contentStems(best.text)].every((stem) => stems.has(stem));
-  return toSource(excerpt, best, isEchoed ? new Set(news) : stems, values);
+  const telling = news.length > FEW_WORDS ? asked : new Set(news);
+  return toSource(excerpt, best, isEchoed ? telling : stems, values);
 }
 
 /** A note's best sentence for a question, with the question's words marked. */

@@ -24,3 +24,7 @@ export function stemOf(word: string): string {
 
 export const contentStems = (text: string) =>
   new Set(foldedWords(text).flatMap((word) => (STOP_WORDS.has(word) ? [] : stemOf(word))));
+
+/** "Wi-Fi" and "e-mail" as one word each, which is how the index also holds them. */
+export const joinPrefixes = (text: string) =>
+  text.replace(/(?<![\w-])([a-z]{1,2})-(?=[a-z])/gi, '$1');

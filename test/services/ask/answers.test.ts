@@ -154,3 +154,23 @@ test('every suggested question has an answer', async () => {
     }
   }
 });
+
+test('a slip in a long word is forgiven', async () => {
+  const phone = await phoneWith(['The password is otter52']);
+  expect((await phone.ask('what is the pasword')).titles).toEqual(['The password is otter52']);
+  expect((await phone.ask('where is the passport')).titles).toEqual([]);
+});
+
+test('"what do I know about" gathers what each note says', async () => {
+  const phone = await phoneWith([
+    GATE,
+    'Food\nSardines are best in Lisbon.',
+    'Ana lived in Lisbon',
+  ]);
+  const { outcome, quotes } = await phone.ask('What do I know about Lisbon?');
+  expect([outcome, ...quotes.sort()]).toEqual([
+    'answered',
+    'Ana lived in Lisbon',
+    'Sardines are best in Lisbon.',
+  ]);
+});

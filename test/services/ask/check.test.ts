@@ -23,6 +23,7 @@ test.each([
   ['call 5550123', 'Call 555 0123.'],
   ['born in nineteen eighty-four', 'She was born in 1984.'],
   ['Flight TP 1353, seat 12A', 'It is TP1353, seat 12a.'],
+  ['Gate 14, seat 12A, with Zia-ul-Haq', 'Gate 14, seat 12A, with Zia-ul-Haq'],
   ['departs 07:20', 'It departs at 7:20 am.'],
   ['dentist at 3pm', 'The dentist is at 15:00.'],
   ['dentist at 15:00', 'The dentist is at 3 PM.'],

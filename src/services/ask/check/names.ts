@@ -1,8 +1,8 @@
 import { foldedWords, foldText } from '../../text/fold';
 import { STOP_WORDS } from '../english';
-import { stemOf } from '../words';
+import { joinPrefixes, stemOf } from '../words';
 
-const CAPITALISED = /\p{L}*\p{Lu}[\p{L}\p{M}]*/gu;
+const CAPITALISED = /[\p{L}\d]*\p{Lu}[\p{L}\p{M}\d]*/gu;
 const OPENS_SENTENCE = /(?:^|[.!?:] )[^\p{L}\p{N}]*$/u;
 const CODE = new RegExp(
   [
@@ -28,7 +28,7 @@ const MEASURE = /^\d+(?:st|nd|rd|th|s|k|bn|[kcm]?m|[km]?g|m?l|h|min|[kMGT]B)$/;
 export function unsupportedCodes(claim: string, evidence: string): string[] {
   const folded = foldText(evidence);
   return (claim.match(CODE) ?? []).filter((code) => {
-    const characters = [...foldedWords(code).join('')].join('[^a-z0-9]?');
+    const characters = [...foldedWords(code).join('')].join('[^a-z0-9]{0,3}');
     return (
       !MEASURE.test(code) && !new RegExp(`(?<![a-z0-9])${characters}(?![a-z0-9])`).test(folded)
     );
@@ -49,16 +49,15 @@ async function isCommonWord(word: string): Promise<boolean> {
 
 /** The capitalised words of `claim` that `evidence` does not hold. */
 export async function unsupportedNames(claim: string, evidence: string): Promise<string[]> {
-  const words = foldedWords(evidence);
-  const held = new Set([...words, ...foldedWords(evidence.replaceAll('-', ''))].map(stemOf));
+  const held = new Set(foldedWords(`${evidence} ${joinPrefixes(evidence)}`).map(stemOf));
   const names: string[] = [];
-  const text = claim.replace(/\b(\p{L}{1,2})-(?=\p{L})/gu, '$1');
+  const text = joinPrefixes(claim);
   for (const { 0: written, index } of text.matchAll(CAPITALISED)) {
     // Chinese runs on into a Latin name with no space between.
     const word = foldedWords(written).find(
       (each) => each !== each.toUpperCase() && !held.has(stemOf(each)),
     );
-    if (!word || word === 'i') continue;
+    if (!word || word === 'i' || /\d/.test(word)) continue;
     const isFirst = OPENS_SENTENCE.test(text.slice(0, index));
     if (!isFirst || !(await isCommonWord(word))) names.push(written);
   }

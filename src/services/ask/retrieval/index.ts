@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit/array';
 import type { Embedding } from '@/types/intelligence';
 import type { Index } from '@/types/queue';
-import { WHEN_QUESTION } from '../english';
+import { EXPECTED_WORDS } from '../english';
 import type { Question } from '../question';
 import { findNearest } from '../vectors/nearest';
 import { findCandidates, readCandidates, weighTerms } from './keywords';
@@ -12,7 +12,7 @@ import { createScorer } from './scoring';
 
 export const TOP_NOTES = 8;
 /** Some note must meet this share of the question's need, or nothing is saved about it. */
-const ENOUGH_COVERAGE = 0.4;
+const ENOUGH_COVERAGE = 0.42;
 /** Vectors count as much as keywords do, and up to this much more as the best keyword score falls. */
 const MEANING_WHEN_WORDS_FAIL = 2;
 
@@ -36,7 +36,8 @@ export async function retrieve(
     ...(similar ? matchesOf(similar) : []),
   ]);
 
-  const scoreWords = createScorer(terms, passagesANote, WHEN_QUESTION.test(question.text));
+  const expected = EXPECTED_WORDS.find(([asking]) => asking.test(question.text))?.[1];
+  const scoreWords = createScorer(terms, passagesANote, expected);
   const notes = Object.values(groupBy(candidates, ({ key }) => key)).map(scoreWords);
   const meaningOf = similar && weighMeaning(question, similar, byKeywords, candidates);
   const topScore = Math.max(...notes.flatMap(({ passages }) => passages.map(({ score }) => score)));

@@ -4,6 +4,8 @@ import { LIST, list } from '../../index/lists';
 import { FOREIGN_STOP_WORDS } from '../english';
 import { keyOf, PLACE_BITS } from '../passages';
 import type { Term } from '../question';
+import { formsOf, stemOf } from '../words';
+import { respellings } from './spelling';
 
 /** Words that start alike for this long are kin: "recommend", "recommendation", or a slip in one. */
 export const KIN_LENGTH = 5;
@@ -29,7 +31,25 @@ export interface WeighedTerm extends Term {
 const anyForm = ({ forms }: Term) => `(${forms.map((form) => `"${form}"`).join(' OR ')})`;
 const rarity = (count: number, total: number) => Math.log((total + 1) / (count + 0.5));
 
-export async function weighTerms(index: Index, terms: Term[]) {
+async function firstHeld(index: Index, matches: string[]) {
+  const [row] = await index.query<{ key: number }>(
+    `SELECT key FROM json_each(?)
+     WHERE EXISTS (SELECT 1 FROM passages WHERE passages MATCH value) LIMIT 1`,
+    [list(matches)],
+  );
+  return row?.key ?? 0;
+}
+
+/** A word that no note holds becomes the one that it was a slip for, if a note holds that. */
+async function mend(index: Index, term: Term): Promise<Term> {
+  const spellings = respellings(term.forms[0] ?? '');
+  const place = spellings.length && (await firstHeld(index, [anyForm(term), ...spellings]));
+  const mended = spellings[place - 1];
+  return mended ? { ...term, stem: stemOf(mended), forms: formsOf(mended) } : term;
+}
+
+export async function weighTerms(index: Index, typed: Term[]) {
+  const terms = await Promise.all(typed.map((term) => mend(index, term)));
   const [[totals], rows] = await Promise.all([
     index.query<{ passages: number; notes: number }>(
       `SELECT (SELECT count(*) FROM passages_docsize) AS passages,

@@ -1,5 +1,5 @@
 import { FOLDED_LETTERS } from '../../text/fold';
-import { STOP_WORDS, TIME_WORD } from '../english';
+import { STOP_WORDS } from '../english';
 import type { Term } from '../question';
 import { stemOf } from '../words';
 import { KIN_LENGTH } from './keywords';
@@ -8,17 +8,17 @@ const WORD_OR_MARK = new RegExp(`[${FOLDED_LETTERS}]+|[.!?](?!\\S)|\\n`, 'g');
 const KIN_WEIGHT = 0.2;
 
 /** What a word is to a question: the place of its term, or one of these. */
-const [OTHER, STOP, FULL_STOP, TIME, FIRST_KIN] = [-1, -2, -3, -4, -5];
+const [OTHER, STOP, FULL_STOP, EXPECTED, FIRST_KIN] = [-1, -2, -3, -4, -5];
 
 /** Sets of terms are bits, by the terms' places in the question. */
 interface MatchedSentence {
   bits: number;
-  /** It speaks of a time, and the question asks for one. */
-  isDated: boolean;
+  /** It holds the sort of word that was asked for, such as a time for "when". */
+  hasExpected: boolean;
 }
 
 /** Gives a function that finds where a question's terms stand in some folded text. */
-export function createMatcher(terms: Term[], asksWhen: boolean) {
+export function createMatcher(terms: Term[], expected?: RegExp) {
   const roles = new Map<string, number>([...'.!?\n'].map((mark) => [mark, FULL_STOP]));
   const places = new Map(terms.map(({ stem }, place) => [stem, place]));
   // Stemming is slow, and leaves a word's opening alone.
@@ -32,13 +32,13 @@ export function createMatcher(terms: Term[], asksWhen: boolean) {
     if (STOP_WORDS.has(word)) return STOP;
     const kinPlace = mayMatch ? kin.indexOf(word.slice(0, KIN_LENGTH)) : -1;
     if (kinPlace >= 0) return FIRST_KIN - kinPlace;
-    return asksWhen && TIME_WORD.test(word) ? TIME : OTHER;
+    return expected?.test(word) ? EXPECTED : OTHER;
   }
 
   return (folded: string) => {
     const counts = terms.map(() => 0);
     const sentences: MatchedSentence[] = [];
-    let [all, pairs, bits, last, isDated] = [0, 0, 0, OTHER, false];
+    let [all, pairs, bits, last, hasExpected] = [0, 0, 0, OTHER, false];
     for (const word of `${folded}\n`.match(WORD_OR_MARK) ?? []) {
       let role = roles.get(word);
       if (role === undefined) roles.set(word, (role = findRole(word)));
@@ -48,11 +48,11 @@ export function createMatcher(terms: Term[], asksWhen: boolean) {
         bits |= 1 << role;
         if (last >= 0 && role === last + 1) pairs |= 1 << last;
       } else if (role === FULL_STOP) {
-        if (bits) sentences.push({ bits, isDated });
+        if (bits) sentences.push({ bits, hasExpected });
         all |= bits;
         bits = 0;
-        isDated = false;
-      } else if (role === TIME) isDated = true;
+        hasExpected = false;
+      } else if (role === EXPECTED) hasExpected = true;
       else if (role !== OTHER) (counts[FIRST_KIN - role] as number) += KIN_WEIGHT;
       last = role;
     }

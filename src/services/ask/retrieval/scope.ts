@@ -1,5 +1,6 @@
 import type { Index } from '@/types/queue';
 import { LIST, list } from '../../index/lists';
+import { TITLED_SORT } from '../english';
 import { hasSubject, type Question } from '../question';
 
 /** The notes that a question points at, newest first. */
@@ -30,18 +31,20 @@ export async function scopeOfQuestion(index: Index, question: Question): Promise
   const { period, section, wantsLatest, isAboutNoting } = question;
   const isOfMeetings = section && section !== 'summary' && !hasSubject(question);
   const kinds = isOfMeetings ? ['meeting'] : question.kinds;
-  if (!period && !wantsLatest && kinds.length === 0) return null;
+  const isOfAll = isAboutNoting && !hasSubject(question);
+  if (!period && !wantsLatest && !isOfAll && kinds.length === 0) return null;
 
   async function select(ofKinds: string[]) {
     const [row] = await index.query<{ keys: string }>(
       `SELECT json_group_array(key) AS keys FROM (
          SELECT key FROM notes WHERE created_at >= ? AND created_at < ? AND fault IS NULL
          ${ofKinds.length > 0 ? `AND kind IN ${LIST}` : ''}
-         ORDER BY created_at DESC, key DESC LIMIT ${wantsLatest ? 1 : -1})`,
+         ORDER BY title LIKE ? DESC, created_at DESC, key DESC LIMIT ${wantsLatest ? 1 : -1})`,
       [
         period?.start ?? Number.MIN_SAFE_INTEGER,
         period?.end ?? Number.MAX_SAFE_INTEGER,
         ...(ofKinds.length > 0 ? [list(ofKinds)] : []),
+        `%${TITLED_SORT.exec(question.text)?.[0] ?? ''}%`,
       ],
     );
     return JSON.parse(row?.keys ?? '[]') as number[];

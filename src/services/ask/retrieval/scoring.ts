@@ -8,7 +8,7 @@ const NOTE_SATURATION = 1.2;
 /** BM25's b. */
 const LENGTH_DISCOUNT = 0.5;
 /** Each against a passage's own BM25. */
-const WEIGHTS = { note: 0.6, pair: 0.3, sentence: 0.3, dated: 0.8, neighbour: 0.15 };
+const WEIGHTS = { note: 0.6, pair: 0.3, sentence: 0.3, expected: 0.8, neighbour: 0.15 };
 
 interface ScoredPassage extends Candidate {
   score: number;
@@ -17,8 +17,8 @@ interface ScoredPassage extends Candidate {
 }
 
 /** Scores by BM25 of passage and note, and by the question's words standing together. */
-export function createScorer(terms: WeighedTerm[], passagesANote: number, asksWhen: boolean) {
-  const read = createMatcher(terms, asksWhen);
+export function createScorer(terms: WeighedTerm[], passagesANote: number, expected?: RegExp) {
+  const read = createMatcher(terms, expected);
 
   /** Sums over the terms whose bits are set. */
   function total(bits: number, measure: 'worth' | 'need'): number {
@@ -71,9 +71,10 @@ export function createScorer(terms: WeighedTerm[], passagesANote: number, asksWh
         PASSAGE_SATURATION,
       );
       let [together, sentenceCoverage] = [0, 0];
-      for (const { bits, isDated } of sentences) {
-        const weight = WEIGHTS.sentence + (isDated ? WEIGHTS.dated : 0);
+      for (const { bits, hasExpected } of sentences) {
+        const weight = WEIGHTS.sentence + (hasExpected ? WEIGHTS.expected : 0);
         together = Math.max(together, weight * total(bits, 'worth'));
+        if (expected && !hasExpected) continue;
         sentenceCoverage = Math.max(sentenceCoverage, total(bits, 'need'));
       }
       const score = own + together + WEIGHTS.pair * pairWorth(pairs) + WEIGHTS.note * noteScore;
