@@ -1,15 +1,15 @@
-import type { Occurrence, Span } from '@/types/calendar';
+import type { Span } from '@/types/calendar';
 import type { Core } from '../core';
 import { onComingToFront } from '../lifecycle';
 import type { Meetings } from '../meetings';
 import { coalesce } from '../serial';
 import { createActionReminders } from './actionReminders';
+import { createAgenda } from './agenda';
 import { createCalendarCommand } from './command';
 import { createMirror } from './mirror';
-import { occurrencesOf } from './occurrences';
 import { isReminderNote } from './reminderFile';
 import { createReminders } from './reminders';
-import { reminderIndexer, remindersAround } from './reminderTable';
+import { occurrencesIn, reminderIndexer } from './reminderTable';
 import { createSchedule } from './schedule';
 
 export type Calendar = ReturnType<typeof createCalendar>;
@@ -43,6 +43,8 @@ export function createCalendar(core: Core, { meetings }: { meetings: Meetings })
     ...createActionReminders(core, meetings, reminders),
     mirror,
     command: createCalendarCommand(core, reminders, schedule),
+    agenda: createAgenda(core),
+    between: (span: Span) => occurrencesIn(index, span),
     obstacle: schedule.obstacle,
 
     /** Asks for notifications, or opens the settings where only they can grant what is missing. */
@@ -52,13 +54,6 @@ export function createCalendar(core: Core, { meetings }: { meetings: Meetings })
       const wasRefused = (await permissions.check('notifications')) === 'denied';
       const isRefused = (await permissions.request('notifications')) === 'denied';
       return wasRefused && isRefused ? permissions.openSettings() : mend();
-    },
-
-    /** In order of time. */
-    async between(span: Span): Promise<Occurrence[]> {
-      return (await remindersAround(index, span.start, span.end))
-        .flatMap((reminder) => occurrencesOf(reminder, span))
-        .sort((a, b) => a.at - b.at || (a.reminder.title < b.reminder.title ? -1 : 1));
     },
   };
 }

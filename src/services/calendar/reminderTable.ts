@@ -1,9 +1,10 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import type { Reminder } from '@/types/calendar';
+import type { Occurrence, Reminder, Span } from '@/types/calendar';
 import type { Note, NoteFields } from '@/types/note';
 import type { Index, Indexer } from '@/types/queue';
 import type { SqlValue } from '@/types/storage';
 import { LIST, list } from '../index/lists';
+import { occurrencesOf } from './occurrences';
 import { isReminderNote, readReminder } from './reminderFile';
 
 const NEVER = Number.MAX_SAFE_INTEGER;
@@ -46,3 +47,10 @@ export const remindersAround = (index: Index, start: number, end?: number) =>
 
 export const remindersWithIds = (index: Index, noteIds: string[]) =>
   select(index, `id IN ${LIST}`, [list(noteIds)]);
+
+/** In order of time. */
+export async function occurrencesIn(index: Index, span: Span): Promise<Occurrence[]> {
+  return (await remindersAround(index, span.start, span.end))
+    .flatMap((reminder) => occurrencesOf(reminder, span))
+    .sort((a, b) => a.at - b.at || (a.reminder.title < b.reminder.title ? -1 : 1));
+}

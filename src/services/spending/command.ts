@@ -1,5 +1,7 @@
 import type { Command } from '@/types/assistant';
 import { findPeriod } from '../calendar/periods';
+import { phrase } from '../calendar/spoken/english';
+import { POLITELY } from '../calendar/spoken/requests';
 import type { Core } from '../core';
 import { READ_ONLY } from '../subscription';
 import { counted } from '../text/counted';
@@ -8,8 +10,7 @@ import { moneyText } from './money';
 import { sumPurchases } from './purchaseTable';
 
 const PHRASES = {
-  question:
-    /^(?:(?:please|can you|could you|tell me|remind me|show me),? )*(?:(?:how much(?: money)?|what) (?:(?:did|have) (?:I|we)|(?:I|we)(?:['’]ve| have)?) (?:been )?(?:spen[dt]|spending|(pay|paid))|(?:(?:what|how much)(?:['’]s| is| was) )?(?:my (?:total )?|total )spending)\b(.*)$/i,
+  question: phrase`${POLITELY}(?:(?:tell me|remind me|show me),? )*(?:(?:how much(?: money)?|what) (?:(?:did|have) (?:I|we)|(?:I|we)(?:['’]ve| have)?) (?:been )?(?:spen[dt]|spending|(pay|paid))|(?:(?:what|how much)(?:['’]s| is| was) )?(?:my (?:total )?|total )spending)\b(.*)$`,
   filler: /\b(?:in total|altogether|overall|so far|in all|please)\b|[?!,]|\.$/gi,
   merchant: /^(at|in|with|on|to|for) (?:the )?(.*[\p{L}\p{N}].*)$/iu,
 };

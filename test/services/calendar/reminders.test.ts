@@ -279,3 +279,20 @@ it('makes a meeting’s action a reminder once, counting its date from the meeti
   ]);
   expect(await links.incoming(meeting.id)).toHaveLength(2);
 });
+
+it('answers what is planned from the calendar, citing each item', async () => {
+  const phone = await startPlanner();
+  const ask = (words) => phone.services.calendar.agenda(words, {});
+  await phone.add('Gym', '2027-03-04T18:00', { repeat: 'weekly' });
+  await phone.add('Dentist', '2027-03-12T09:00');
+  expect((await ask('What do I have tomorrow?')).text).toBe(
+    'In your calendar: Gym, tomorrow at 18:00.',
+  );
+  expect((await ask('What’s on Friday')).text).toBe(
+    'In your calendar: Dentist, on Friday 12 March at 09:00.',
+  );
+  const { answer } = await ask('Any reminders this week?');
+  expect(answer.sources.map(({ note }) => note.title)).toEqual(['Gym', 'Dentist']);
+  expect(await ask('What do I have today?')).toBeNull();
+  expect(await ask('What is the gate code for tomorrow?')).toBeNull();
+});

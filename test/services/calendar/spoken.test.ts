@@ -89,7 +89,10 @@ describe('said on Wednesday 10 March 2027 at 10:00', () => {
 
   it.each([
     ['Remember to call Ana tomorrow', 'I’ll remind you tomorrow at 09:00: Call Ana.'],
-    ['Please don’t forget to vote on 6 May', 'I’ll remind you on Thursday 6 May at 09:00: Vote.'],
+    [
+      'OK, please don’t forget to vote on 6 May',
+      'I’ll remind you on Thursday 6 May at 09:00: Vote.',
+    ],
     ['Tomorrow at 4, remind me to vote', 'I’ll remind you tomorrow at 16:00: Vote.'],
     [
       'Remind me on Mondays to run',

@@ -1,7 +1,8 @@
 import type { ReminderInput } from '@/types/calendar';
+import { ENGLISH } from '../../assistant/english';
 import { FULL_WEEKDAY, phrase } from './english';
 
-const POLITELY = '^(?:(?:please|can you|could you|will you|would you),? )*';
+export const POLITELY = `^(?:(?:${[...ENGLISH.courtesies, ...ENGLISH.requests].join('|')}),? )*`;
 const MAKE = '(?:set up|set|add|create|make|new|schedule)(?: me)?(?: an?)?(?: new)?';
 const CALENDAR = '(?:to|in|on|into) (?:my|the) (?:calendar|diary)';
 const QUESTION = String.raw`(?:again,? )?(?:what|where|who|whose|which|why|how|whether|if|when)\b`;
@@ -16,12 +17,11 @@ interface RequestPhrase {
 
 export const REQUESTS: RequestPhrase[] = [
   {
-    pattern: phrase`${POLITELY}remind me,? ((?:of|about|the|my|again) .*)`,
+    pattern: phrase`${POLITELY}remind me,? ((?:of|about|the|my|again|\S+['’]s) .*)`,
     type: 'reminder',
     needsTime: true,
   },
-  { pattern: phrase`${POLITELY}remind me\b(\W*$|:.*|.* (?:to|that) .*)`, type: 'reminder' },
-  { pattern: phrase`${POLITELY}remind me,? (.*)`, type: 'reminder', needsTime: true },
+  { pattern: phrase`${POLITELY}remind me\b[:,]?(.*)`, type: 'reminder' },
   {
     pattern: phrase`${POLITELY}(?:remember|(?:don['’]?t|do not) (?:let me )?forget) (to (?!always|never).*)`,
     type: 'reminder',
@@ -51,6 +51,10 @@ export const ASKS_TO_RECALL = phrase`\bremind me[:,]? (?:of |about )?${QUESTION}
 
 /** "What did I do today?" names a day, but is no answer to "When?". */
 export const NEW_SUBJECT = phrase`${POLITELY}(?!(?:how|what) about)(?:${QUESTION}|(?:did|is|was|remind|remember)\b)`;
+
+const PLANS = '(?:reminders|events|plans|appointments)';
+
+export const ASKS_FOR_AGENDA = phrase`${POLITELY}(?:what(?: ${PLANS})? (?:do I have|have I got)|what(?:['’]s| is)(?: my (?:schedule|agenda))?|what are my ${PLANS}|(?:do I have |have I got )?any(?:thing| ${PLANS}))(?: (?:planned|due|to do|coming up|happening|(?:on|in) my (?:calendar|diary|schedule)|on))? (?!in )(.+?)[?.!]*$`;
 
 export const UNSUPPORTED_REPEAT = phrase`\b(?:every|each) (?:other|weekday|weekend|working day|year|hour|minute|fortnight|quarter|(?:\d+|two|three|four|five|six|ten|few|second) (?:minute|hour|day|week|month|year)s?|(?:first|second|third|fourth|last) ${FULL_WEEKDAY}|${FULL_WEEKDAY}(?:,| and| to) ${FULL_WEEKDAY})\b|${FULL_WEEKDAY} of (?:every|each) month|\bweek(?:day|end)s\b`;
 

@@ -1,0 +1,63 @@
+import type { Answer, Command, Source } from '@/types/assistant';
+import type { Span } from '@/types/calendar';
+import type { Note } from '@/types/note';
+import { spokenAnswer } from '../ask/wording';
+import type { Core } from '../core';
+import { oneLine } from '../text/toMarkup';
+import { spanOf } from './periods';
+import { occurrencesIn } from './reminderTable';
+import { takeDays } from './spoken/days';
+import { ASKS_FOR_AGENDA } from './spoken/requests';
+import { openUtterance } from './spoken/utterance';
+import { spokenTiming } from './wording';
+
+/** More than this cannot be followed by ear. */
+const MAX_NAMED = 8;
+
+function spanMeant(words: string, now: number, language: string): Span | null {
+  const today = spanOf('day', now);
+  const [, which, unit] = /^(?:for )?(this|next) (week|month)$/.exec(words.toLowerCase()) ?? [];
+  if (unit === 'week' || unit === 'month') {
+    return which === 'next' ? spanOf(unit, now, 1) : { ...spanOf(unit, now), start: today.start };
+  }
+  const utterance = openUtterance(words.replace(/tonight/i, 'today'));
+  const day = takeDays(utterance, now, language)?.find((each) => each.getTime() >= today.start);
+  if (!day || utterance.rest()) return null;
+  return { start: day.getTime(), end: spanOf(/weekend/i.test(words) ? 'week' : 'day', day).end };
+}
+
+const sourceOf = (note: Note): Source => ({
+  note,
+  quote: { text: note.snippet, marks: [] },
+  range: { start: 0, end: 0 },
+  startMs: null,
+});
+
+/** "What do I have tomorrow?" With nothing in the calendar, the question is left to the notes. */
+export function createAgenda({ device, index, notes }: Core): Command {
+  return async (text) => {
+    const now = device.clock.now();
+    const words = ASKS_FOR_AGENDA.exec(oneLine(text))?.[1];
+    const span = words && spanMeant(words, now, device.locale().language);
+    if (!span) return null;
+    const open = (await occurrencesIn(index, span)).filter(({ state }) => state !== 'done');
+    if (open.length === 0) return null;
+
+    const named = open.slice(0, MAX_NAMED);
+    const noteIds = [...new Set(named.map(({ reminder }) => reminder.noteId))];
+    const retrieved = (await Promise.all(noteIds.map(notes.get))).flatMap((note) => note ?? []);
+    const answer: Answer = {
+      ...{ outcome: 'answered', thread: [text], close: [], notice: null, unread: 0, retrieved },
+      heading:
+        open.length > MAX_NAMED
+          ? `The first ${MAX_NAMED} of ${open.length} in your calendar:`
+          : 'In your calendar:',
+      sources: retrieved.map(sourceOf),
+      statements: named.map(({ reminder, at }) => ({
+        text: `${reminder.title}, ${spokenTiming({ dueAt: at, repeat: 'none' }, now)}.`,
+        sources: retrieved.flatMap(({ id }, place) => (id === reminder.noteId ? place : [])),
+      })),
+    };
+    return { did: 'ask', text: spokenAnswer(answer), answer };
+  };
+}
