@@ -50,7 +50,7 @@ export const typography = {
   body: { fontFamily: fonts.sans, fontSize: 15, lineHeight: 22 },
   control: { fontFamily: fonts.sansBold, fontSize: 13, lineHeight: 18 },
   secondary: { fontFamily: fonts.sans, fontSize: 13, lineHeight: 18 },
-  tab: { fontFamily: fonts.sansBold, fontSize: 11, lineHeight: 16, letterSpacing: -0.3 },
+  tab: { fontFamily: fonts.sansBold, fontSize: 11, lineHeight: 16, letterSpacing: -0.45 },
   amount: { fontFamily: fonts.monoBold, fontSize: 15, lineHeight: 22 },
   moment: { fontFamily: fonts.monoBold, fontSize: 12, lineHeight: 16 },
   time: { fontFamily: fonts.mono, fontSize: 11, lineHeight: 16 },

@@ -11,7 +11,7 @@ import { sweepReleasedMedia } from './notes/media';
 import { createNoteReader } from './notes/noteRows';
 import { createRenamer } from './notes/rename';
 import { createSaving } from './notes/saving';
-import { createSearch, searchIndexer } from './notes/search';
+import { createSearch } from './notes/search';
 import { createRemove } from './notes/trash';
 import { createWritePath } from './notes/writePath';
 import { createQueue } from './queue';
@@ -71,7 +71,7 @@ export async function createCore(device: Device): Promise<{ core: Core; launch()
     remove: createRemove(shelf, writes),
   };
   const { queue, jobIndexer } = createQueue(device, index, notes);
-  [searchIndexer, linkIndexer, jobIndexer].forEach(catalog.addIndexer);
+  [linkIndexer, jobIndexer].forEach(catalog.addIndexer);
 
   const chores: (() => Promise<unknown>)[] = [
     renamer.resume,

@@ -9,6 +9,7 @@ import type { NoteFile } from '../markdown/noteFile';
 import { comparable, nameOf } from '../markdown/paths';
 import { imagesOf } from './media';
 import { toNote, toSummary, type NoteRow, type TextRow } from './noteRows';
+import { searchIndexer } from './search';
 
 export interface CatalogEntry {
   id: string;
@@ -66,7 +67,7 @@ export async function openCatalog(index: Index, clock: Clock): Promise<Catalog> 
 
   async function erase(sql: Sql, keys: number[]) {
     if (keys.length === 0) return;
-    for (const indexer of indexers) await indexer.remove(sql, keys);
+    for (const indexer of [searchIndexer, ...indexers]) await indexer.remove(sql, keys);
     await sql.query(`DELETE FROM notes WHERE key IN ${LIST}`, [list(keys)]);
     await sql.query(`DELETE FROM texts WHERE key IN ${LIST}`, [list(keys)]);
   }
@@ -104,6 +105,11 @@ export async function openCatalog(index: Index, clock: Clock): Promise<Catalog> 
           entries.flatMap(({ previous }) => previous?.key ?? []),
         );
         await insert(sql, rows);
+        // A file that cannot be read is still found by its name.
+        await searchIndexer.add(
+          sql,
+          notes.filter(({ fault }) => fault !== 'missing'),
+        );
         for (const indexer of indexers) await indexer.add(sql, readable);
       });
       const removed = entries.flatMap(({ id, previous }) =>

@@ -16,6 +16,7 @@ export function plainText(markdown: string): string {
     )
     .replace(/\[\[(?:[^\]|\n]*\|)?([^\]\n]*)\]\]|\[([^\]\n]*)\]\([^)\n]*\)/g, '$1$2')
     .replace(/(\*\*|__|~~|==|`|\*)(\S(?:.*?\S)??)\1/g, '$2')
+    .replace(/^\|.*/gm, (tableRow) => tableRow.replaceAll('|', ' '))
     .replace(HIDDEN, (mark) => shift(mark, -HIDING_PLACE))
     .replace(/\s+/g, ' ')
     .trim();

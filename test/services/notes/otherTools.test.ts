@@ -53,6 +53,7 @@ describe('another tool’s file', () => {
   ])('is listed as %s and never rewritten', async (reason, bytes) => {
     const { phone, note } = await openOne('x.md', bytes);
     expect(note).toMatchObject({ status: 'failed', problem: expect.stringContaining(reason) });
+    expect(await phone.services.notes.search('x', { limit: 5 })).toHaveLength(1);
     expect(phone.services.openDraft(note).editable).toBe(false);
     const refusal = await phone.services.notes.update(note.id, () => ({ body: 'x' }));
     expect(refusal.message).toContain(reason);
