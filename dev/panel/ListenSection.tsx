@@ -1,11 +1,21 @@
 import { useStore } from 'zustand';
+import { encodeWav } from '@/services/listen/wav';
 import { restart } from '../browser/host';
 import { loadSampleMeeting } from '../browser/listen';
+import { addressOf } from '../standins/addresses';
 import { HABITS } from '../standins/listen/recogniser';
 import { Action, Choice, Prompt, Section, Toggle } from './controls';
 import { useWorld } from './world';
 
 const SHARING = { shared: 'Is shared', withheld: 'Is withheld', declined: 'Is refused' };
+
+async function downloadSample() {
+  const link = {
+    href: addressOf(encodeWav(await loadSampleMeeting())),
+    download: 'Sample meeting.wav',
+  };
+  Object.assign(document.createElement('a'), link).click();
+}
 
 export function ListenSection() {
   const { device, services } = useWorld();
@@ -38,6 +48,7 @@ export function ListenSection() {
         label="Play the sample meeting"
         run={async () => room.play(await loadSampleMeeting())}
       />
+      <Action label="Download it, to import" run={downloadSample} />
       <Action label="Quiet the room" run={room.hush} />
       <Prompt label="Say in the room" action="Speak" onSend={(text) => room.say(text, language)} />
       <Choice

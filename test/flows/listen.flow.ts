@@ -100,12 +100,20 @@ test('a call whose audio is withheld says so, and offers the microphone', async 
   await expect(app.text('Can you hear me now?')).toBeVisible();
 });
 
-test('importing a damaged file names it and says why', async ({ app }) => {
+test('a damaged file is refused by name, and a sound one becomes a meeting', async ({ app }) => {
+  async function importFile(file) {
+    const chooser = app.page.waitForEvent('filechooser');
+    await app.button('Import audio or video').click();
+    await (await chooser).setFiles(file);
+  }
+
   await openListen(app);
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.button('Import audio or video').click();
-  await (
-    await chooser
-  ).setFiles({ name: 'Call.m4a', mimeType: 'audio/mp4', buffer: Buffer.from('not audio') });
+  await importFile({ name: 'Call.m4a', mimeType: 'audio/mp4', buffer: Buffer.from('not audio') });
   await expect(app.phone.getByRole('alert')).toContainText(/Call\.m4a.*damaged/);
+
+  const download = app.page.waitForEvent('download');
+  await (await app.panel('Listen')).getByText('Download it, to import').click();
+  await importFile(await (await download).path());
+  await app.openTab('Decisions');
+  await expect(app.text(/repair the kiln/i)).toBeVisible();
 });

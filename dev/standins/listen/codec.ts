@@ -11,6 +11,8 @@ import type { AppFiles } from '@/types/storage';
 
 const PIECE_SAMPLES = 10 * SAMPLE_RATE;
 
+export type Decoded = Int16Array | 'corrupt' | 'soundless';
+
 /** Null unless the file is 16 kHz mono WAV whose header tells the truth. */
 function readPlainWav(bytes: Uint8Array) {
   const samples = toSamples(bytes.subarray(WAV_HEADER_BYTES));
@@ -21,13 +23,13 @@ function readPlainWav(bytes: Uint8Array) {
 /** There is no AAC encoder here, so the joined file is WAV under its `.m4a` name. */
 export function createAudioCodec(
   files: AppFiles,
-  decodeOtherFormat?: (bytes: Uint8Array) => Promise<Int16Array | null>,
+  decodeOtherFormat?: (bytes: Uint8Array) => Promise<Decoded>,
 ): AudioCodec {
   return {
     async open(path) {
       const bytes = (await files.stat(path)) && (await files.read(path));
       const samples = bytes && (readPlainWav(bytes) ?? (await decodeOtherFormat?.(bytes)));
-      if (!samples) return 'corrupt';
+      if (!(samples instanceof Int16Array)) return samples ?? 'corrupt';
       let offset = 0;
       return {
         durationMs: samples.length / SAMPLES_PER_MS,
