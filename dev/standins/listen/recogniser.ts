@@ -18,7 +18,7 @@ export const HABITS = {
   takesMicrophone: 'Takes the microphone',
 };
 
-export type Habit = keyof typeof HABITS;
+type Habit = keyof typeof HABITS;
 
 /** Word by word, with a final result for each sentence. */
 function hypothesesFor(words: string[], habit: Habit): Hypothesis[] {

@@ -108,7 +108,7 @@ export function createMicrophone(clock: Clock) {
   };
 }
 
-export type Sharing = 'shared' | 'withheld' | 'declined';
+type Sharing = 'shared' | 'withheld' | 'declined';
 
 export function createSystemAudio(clock: Clock) {
   const stream = createStream(clock, silence(1000));

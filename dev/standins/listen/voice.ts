@@ -13,7 +13,7 @@ const MARK_BITS = 24;
 const MS_PER_LETTER = 55;
 const PAUSE_MS = { sentence: 500, clause: 180, word: 20 };
 
-export interface SpokenWord {
+interface SpokenWord {
   word: string;
   /** Without its region: `en`. */
   language: string;

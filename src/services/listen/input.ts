@@ -17,7 +17,7 @@ const BUSY = fail(
 );
 const DECLINED = fail('declined', 'The other app’s audio was not shared. Try again, and allow it.');
 
-export interface InputListener {
+interface InputListener {
   onAudio(samples: Int16Array): void;
   /** The source changed, or an interruption began or ended. */
   onChange(): void;

@@ -27,8 +27,6 @@ export interface Heard {
 
 export const NOT_HEARD: Heard = { text: '', isWhole: false };
 
-export type Recognition = ReturnType<typeof createRecognition>;
-
 /** Shares the phone's one recogniser: a job at a time, the most urgent first. */
 export function createRecognition({ recogniser, files, clock }: Device) {
   const waiting: { urgency: Urgency; proceed(): void }[] = [];
