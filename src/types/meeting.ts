@@ -1,7 +1,7 @@
 import type { WriteOptions, WriteResult } from './library';
 import type { Note } from './note';
 
-export interface TranscriptSegment {
+export interface TranscriptSegment extends Pick<Moment, 'details'> {
   startMs: number;
   endMs: number;
   /** Empty until the user names who spoke. */

@@ -56,7 +56,11 @@ test('corrections outlive writing the notes again and deleting the audio', async
   await app.startWithSamples();
   await open(app, 'sample-pricing-review');
   await pick(app, 'Rename');
-  await app.field('Title').fill('New prices');
+  await app.field('Title').fill('prices');
+  await app.field('Title').press('Home');
+  await app.field('Title').pressSequentially('New ');
+  await app.button('Close').click();
+  await app.button('Keep editing').click();
   await app.button('Save').click();
 
   await app.openTab('Decisions');

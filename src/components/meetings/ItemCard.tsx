@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    paddingBottom: space.hair,
+    paddingBottom: space.xs,
   },
   moment: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginRight: 'auto' },
 });

@@ -42,6 +42,11 @@ export const TranscriptLine = memo(function TranscriptLine({
         <AppText color={isCurrent ? colors.text : colors.textSoft}>
           {pattern ? <Marked {...markMatches(line.text, pattern)} /> : line.text}
         </AppText>
+        {!!line.details && (
+          <AppText variant="secondary" color={colors.violetText}>
+            {line.details}
+          </AppText>
+        )}
       </Touchable>
       {/* The room is always kept, so that words do not reflow as the mark moves on. */}
       <View style={styles.margin}>

@@ -20,6 +20,8 @@ describe('checking', () => {
     ['We won’t raise prices.', 'Do not raise prices', true],
     ['No, no, raise the prices.', 'Raise prices', true],
     ['We decided to raise prices eight percent.', 'Raise prices 18%', false],
+    ['We decided to raise prices.', 'Increase prices', true],
+    ['We decided to raise prices.', 'Lower prices', false],
     ['We decided to raise prices.', 'Hire a new designer', false],
     ['We decided to raise prices.', 'Raise prices in Germany', false],
     ['We decided not to raise prices.', 'Raise prices', false],
@@ -60,6 +62,7 @@ describe('checking', () => {
       owner: 'Maya',
       due: 'by Friday',
     });
+    expect(checked({ owner: 'John', text: 'John will draft the email' })).toBeUndefined();
     expect(checked({ owner: 'Speaker 1', due: 'by Monday' })).toEqual({ ...action, startMs: 0 });
   });
 
@@ -117,6 +120,7 @@ describe('merging', () => {
     ['We decided to approve invoice 41.', 'We decided to approve invoice 42.'],
     ['We decided to raise prices.', 'We decided to cancel the offsite.'],
     ['We decided to book the Lisbon trip.', 'We decided to cancel the Porto trip.'],
+    ['We decided on a power button.', 'We decided on a dial instead of a menu button.'],
     ['We decided to use Postgres.', 'We decided to use Slack instead of email.'],
     ['We decided to cancel the Lisbon trip.', 'We decided to cancel the Porto trip.'],
   ])('both stand: %s %s', (...lines) => {

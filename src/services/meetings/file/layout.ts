@@ -96,6 +96,7 @@ function parseLayout(body: string): Layout {
       if (named) {
         section = named;
         if (named !== 'summary') layout.headings[named] ??= line;
+        else if (layout.summary.every((above) => !lines[above]?.trim())) layout.summary = [];
         continue;
       }
       if (WRITTEN_LINE.test(text)) {

@@ -13,7 +13,7 @@ import {
   termsOf,
   wordsOf,
 } from './terms';
-import { NEGATIONS } from './vocabulary';
+import { NEGATIONS, OPPOSITES } from './vocabulary';
 import type { Line, Window } from './windows';
 
 /** An item may draw on this many lines either side of its own. */
@@ -65,6 +65,10 @@ function deniedTerms(text: string, language: string): string[] {
 }
 
 function saysTheOpposite(text: string, line: HeardLine, near: HeardLine[], language: string) {
+  const wasSaid = (verb: RegExp) => near.some((heard) => verb.test(heard.text));
+  const isSwapped = (written: RegExp, said: RegExp) =>
+    written.test(text) && !wasSaid(written) && said.test(line.text) && !saysNo(line.words);
+  if (OPPOSITES.some(([one, other]) => isSwapped(one, other) || isSwapped(other, one))) return true;
   const words = wordsOf(text);
   if (words.some((word) => NEGATIONS.has(word))) return !near.some((heard) => saysNo(heard.words));
   if (saysNo(words)) return false;
@@ -92,9 +96,12 @@ function checkFinding(finding: Finding, heard: HeardLine[], language: string): C
   const text = oneLine(finding.text);
   const terms = termsOf(text, language);
   const around = (place: number) => heard.slice(Math.max(0, place - REACH), place + REACH + 1);
+  // A word said further off counts half: people name a subject once and then say "it".
+  const inWindow = shareIn(terms, ...termSets(heard));
   const candidates = heard.flatMap((line, place) => {
     const own = shareIn(terms, line.terms);
-    if (own === 0 || shareIn(terms, ...termSets(around(place))) < ENOUGH_SUPPORT) return [];
+    if (own === 0) return [];
+    if ((inWindow + shareIn(terms, ...termSets(around(place)))) / 2 < ENOUGH_SUPPORT) return [];
     // Small models miscount lines, so the one cited only breaks a near tie.
     return { line, place, fit: own + 0.25 / (1 + Math.abs(place - finding.line) || Infinity) };
   });
@@ -106,9 +113,12 @@ function checkFinding(finding: Finding, heard: HeardLine[], language: string): C
   if (inventsFacts(text, near, heard, language)) return [];
   if (saysTheOpposite(text, best.line, near, language)) return [];
   const checked = { type: finding.type, text, startMs: segment.startMs };
-  return finding.type === 'action'
-    ? { ...checked, ...ownerAndDue(finding, best.line, near, language) }
-    : checked;
+  if (finding.type !== 'action') return checked;
+  const action = { ...checked, ...ownerAndDue(finding, best.line, near, language) };
+  const stranger = termsOf(action.owner ? '' : (finding.owner ?? ''), language);
+  const namesStranger =
+    shareIn(stranger, terms) === 1 && shareIn(stranger, ...termSets(heard)) === 0;
+  return namesStranger ? [] : action;
 }
 
 /** Keeps what the window's own words support, and gives each item the moment when it was said. */

@@ -28,7 +28,7 @@ function progressOf(call: Call): JobProgress {
 }
 
 /** Each run makes one call to the model and saves its reply, so a kill costs that call at most. */
-export function createWritingJob({ device }: Core, meetings: MeetingFiles): JobKind {
+export function createWritingJob({ device, notes }: Core, meetings: MeetingFiles): JobKind {
   /** A long transcript takes dozens of runs, and is laid out for the model once. */
   let latest: { body: string; lines: Talk['lines'] } | null = null;
   function talkOf(note: Note): Talk {
@@ -47,18 +47,21 @@ export function createWritingJob({ device }: Core, meetings: MeetingFiles): JobK
     return saved.ok ? 'done' : saved;
   }
 
-  async function getAhead(note: Note, { signal }: JobContext): Promise<JobOutcome> {
+  /** Nothing is saved for a meeting that was deleted or wiped while the model worked. */
+  const isGone = async ({ id }: Note) => !(await notes.get(id));
+
+  async function getAhead(note: Note): Promise<JobOutcome> {
     const talk = talkOf(note);
     const worksheet = openWorksheet(device.files, note.id);
     const sheet = await worksheet.load();
     const call = nextEarlyCall(talk, sheet);
     const outcome = call && (await makeCall(device, call, talk.language, sheet));
-    if (!outcome || 'reason' in outcome || signal.aborted) return 'done';
+    if (!outcome || 'reason' in outcome || (await isGone(note))) return 'done';
     await worksheet.save(outcome);
     return 'more';
   }
 
-  async function write(note: Note, { signal, report }: JobContext): Promise<JobOutcome> {
+  async function write(note: Note, { report }: JobContext): Promise<JobOutcome> {
     const { stage, language } = readFacts(note, device.locale().language);
     const isResting = stage === 'needsModel';
     if (isResting && !(await device.intelligence.checkAvailability(language)).ok) return 'later';
@@ -76,7 +79,7 @@ export function createWritingJob({ device }: Core, meetings: MeetingFiles): JobK
 
     report(progressOf(next));
     const outcome = await makeCall(device, next, language, sheet);
-    if (signal.aborted) return 'done';
+    if (await isGone(note)) return 'done';
     if (!('reason' in outcome)) {
       await worksheet.save(outcome);
       return isResting ? moveOn(note.id, () => ({ stage: 'writing' })) : 'more';

@@ -7,6 +7,8 @@ import { ADDITION, CHANGE_OF_MIND, LIGHT_VERBS, WITHDRAWAL } from './vocabulary'
 
 /** How much of its subject a change of mind must share with the decision that it undoes. */
 const SAME_MATTER = 0.5;
+/** "Scrap that" leads into a decision. A long sentence before one is about something else. */
+const LONGEST_LEAD_IN = 80;
 
 export interface Item extends CheckedFinding {
   claim: Claim;
@@ -25,7 +27,8 @@ function wordsAround(
   const source =
     maxBy(own, (sentence) => shareIn(claim.subject, termsOf(sentence, language))) ?? '';
   const said = [...before, ...own];
-  return [text, source, said[said.lastIndexOf(source) - 1] ?? ''];
+  const leadIn = said[said.lastIndexOf(source) - 1] ?? '';
+  return [text, source, leadIn.length <= LONGEST_LEAD_IN ? leadIn : ''];
 }
 
 /** The earlier decisions that this one contradicts, or the one that it takes back in so many words. */
@@ -43,15 +46,12 @@ export function undoneBy(
   const matterOf = (text: string) =>
     termsOf(text.replace(CHANGE_OF_MIND, ' ').replace(LIGHT_VERBS, ' '), language);
   const withdrawal = WITHDRAWAL.exec(change)?.[0] ?? '';
-  const [withdrawn, names, matter] = [
-    matterOf(withdrawal),
-    namesIn(withdrawal, language),
-    matterOf(decision.text),
-  ];
+  const [withdrawn, matter] = [matterOf(withdrawal), matterOf(decision.text)];
+  const essential = /^instead/i.test(withdrawal) ? withdrawn : namesIn(withdrawal, language);
   function closeness({ text }: Item) {
     const earlier = matterOf(text);
     if (withdrawn.size === 0) return Math.max(shareIn(earlier, matter), shareIn(matter, earlier));
-    return [...names].every((name) => earlier.has(name)) ? shareIn(withdrawn, earlier) : 0;
+    return [...essential].every((term) => earlier.has(term)) ? shareIn(withdrawn, earlier) : 0;
   }
   const closest = maxBy([...standing].reverse(), closeness);
   return closest && closeness(closest) >= SAME_MATTER ? [closest] : [];

@@ -24,6 +24,12 @@ export const NEGATIONS = setOf(`not no never nicht kein keine keinen pas non nao
 export const REJECTING =
   /^(?:without|against|instead|rather|avoid|reject|drop|skip|scrap|cancel|exclud|omit|abandon|stop|remov|eliminat|unchanged|unnecessary|forget|ditch|rid$|none|nothing|neither)/;
 
+export const OPPOSITES = [
+  [/\b(?:rais|increas|ris[ei])/i, /\b(?:lower|decreas|reduc|cut)/i],
+  [/\b(?:buy|bought)/i, /\b(?:sell|sold)/i],
+  [/\b(?:accept|approv)/i, /\b(?:reject|declin)/i],
+] as const;
+
 /** Words that take back what was decided before. "Actually" counts only as a sentence's opening. */
 export const CHANGE_OF_MIND =
   /(?:^|[.!?] )(?:(?:so|no|well|ok|okay|wait|but),? )*actually\b|\b(?:instead|after all|in the end|second thoughts?|chang(?:e|ed|ing) (?:of|our|my|the|their) (?:minds?|plans?)|scra(?:p|pp(?:ed|ing)|tch)|cancel(?:l?ed|l?ing)?|call(?:ed)? off|revers(?:e|ed|ing)|overturn(?:ed)?|go(?:ing)? back on|no longer|any ?more|postpon(?:e|ed|ing))\b/gi;

@@ -3,6 +3,7 @@ import type { TranscriptLine } from '@/types/intelligence';
 import type { TranscriptSegment } from '@/types/meeting';
 import { lineTokens, WINDOW_ROOM } from '@/types/modelRoom';
 import { cutAtBreaks } from '../../text/cut';
+import { clip } from '../../text/plainText';
 import { isNumber, termsIn, wordsOf } from './terms';
 import { SMALL_TALK } from './vocabulary';
 
@@ -50,7 +51,7 @@ export function toLines(transcript: TranscriptSegment[]): Line[] {
       }
       const ordinal = (linesAt.get(whole.startMs) ?? 0) + 1;
       linesAt.set(whole.startMs, ordinal);
-      const speaker = whole.speaker.slice(0, LONGEST_NAME);
+      const speaker = clip(whole.speaker, LONGEST_NAME);
       lines.push({
         id: `${whole.startMs}.${ordinal}`,
         speaker,
