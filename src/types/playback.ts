@@ -1,6 +1,6 @@
 import type { Unsubscribe } from './signal';
 
-export interface PlayRequest {
+interface PlayRequest {
   /** In the app's own storage. */
   path: string;
   fromMs: number;

@@ -84,7 +84,7 @@ export function MeetingMenu({ note, meeting }: MeetingProps) {
               onPress={editing(() => meetings.writeAgain(note).then(reportFailure))}
             />
           )}
-          {isAtRest && !!meeting.audioPath && (
+          {meeting.stage !== 'recording' && !!meeting.audioPath && (
             <ListRow
               icon="language-outline"
               title="Transcribe again"

@@ -188,7 +188,7 @@ test('each line gives its section, moment and words', async () => {
     ['summary', null, 'Prices go up 8% from March.'],
     ['keyPoints', 701_000, 'Support costs doubled'],
     ['decisions', 724_130, 'Raise prices eight percent'],
-    ['actions', 735_000, 'Draft the email (Maya, by Friday)'],
+    ['actions', 735_000, 'Draft the email (owner Maya, due by Friday)'],
     ['jottings', 730_000, 'Ask about students'],
     ['transcript', 701_000, 'Support costs doubled.'],
     ['transcript', 724_130, 'So we decided to raise prices.'],

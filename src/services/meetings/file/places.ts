@@ -1,3 +1,4 @@
+import type { MeetingAction } from '@/types/meeting';
 import type { TextRange } from '@/types/note';
 import { plainText } from '../../text/plainText';
 import { BULLET } from './bullets';
@@ -15,6 +16,12 @@ export interface MeetingLine extends TextRange {
   speaker: string;
   /** Its words, without Markdown or time marks. */
   text: string;
+}
+
+function withOwnerAndDue({ text, owner, due }: MeetingAction): string {
+  if (!owner && !due) return text;
+  const facts = [owner && `owner ${owner}`, due && `due ${due}`].filter(Boolean);
+  return `${text.replace(/\.$/, '')} (${facts.join(', ')})`;
 }
 
 /** Every line that says something, in the order of the body. The app's own headings are left out. */
@@ -36,12 +43,7 @@ export function meetingLines(body: string): MeetingLine[] {
   for (const line of layout.others) add(line, 'others');
   for (const name of LISTS) {
     for (const { value, line, lastLine } of layout.entries[name]) {
-      const facts = ['owner' in value && value.owner, 'due' in value && value.due].filter(Boolean);
-      add(
-        line,
-        name,
-        facts.length > 0 ? { ...value, text: `${value.text} (${facts.join(', ')})` } : value,
-      );
+      add(line, name, { ...value, text: withOwnerAndDue(value) });
       for (let under = line + 1; under <= lastLine; under++) add(under, 'others');
     }
   }

@@ -103,7 +103,7 @@ export function createWritingJob({ device, notes }: Core, meetings: MeetingFiles
       if (!device.lifecycle.getState().inFront) return 'unavailable';
       if (stageOf(note) !== 'recording') return write(note, context);
       // A failure here would mark the recording as failed; its next lines bring another try.
-      return getAhead(note, context).catch(() => 'done' as const);
+      return getAhead(note).catch(() => 'done' as const);
     },
   };
 }

@@ -2,6 +2,7 @@ import { numbersIn } from '../../ask/check/numbers';
 import { STOP_WORDS } from '../../ask/english';
 import { stemOf } from '../../ask/words';
 import { foldedWords } from '../../text/fold';
+import { splitSentences } from '../../text/sentences';
 import { FILLERS, HESITATIONS, NEGATIONS, REJECTING, REPORTING } from './vocabulary';
 
 /** Without a stemmer for the language, a word's opening stands for all its forms. */
@@ -48,7 +49,8 @@ export const termsOf = (text: string, language: string) => termsIn(wordsOf(text)
 export const namesIn = (text: string, language: string) =>
   termsOf((isEnglish(language) && text.match(NAME_INSIDE_A_SENTENCE)?.join(' ')) || '', language);
 
-export const sentencesOf = (text: string) => text.split(/(?<=[.!?])\s+(?=\p{Lu})|(?<=[。！？]) ?/u);
+export const sentencesOf = (text: string) =>
+  splitSentences(text).map(({ start, end }) => text.slice(start, end));
 
 export const saysNo = (words: string[]) =>
   words.some((word) => NEGATIONS.has(word) || REJECTING.test(word));
