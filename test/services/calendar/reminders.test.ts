@@ -286,10 +286,10 @@ it('answers what is planned from the calendar, citing each item', async () => {
   await phone.add('Gym', '2027-03-04T18:00', { repeat: 'weekly' });
   await phone.add('Dentist', '2027-03-12T09:00');
   expect((await ask('What do I have tomorrow?')).text).toBe(
-    'In your calendar: Gym, tomorrow at 18:00.',
+    'In your calendar:\nGym, tomorrow at 18:00.',
   );
   expect((await ask('What’s on Friday')).text).toBe(
-    'In your calendar: Dentist, on Friday 12 March at 09:00.',
+    'In your calendar:\nDentist, on Friday 12 March at 09:00.',
   );
   const { answer } = await ask('Any reminders this week?');
   expect(answer.sources.map(({ note }) => note.title)).toEqual(['Gym', 'Dentist']);
