@@ -26,6 +26,16 @@ test('check 7: two notes that mention Lisbon share a place hub', async ({ app })
   await expect(app.phone.getByRole('heading', { name: 'Flights' })).toBeVisible();
 });
 
+test('the graph comes back after the index is deleted behind it', async ({ app }) => {
+  await app.save('Boiler');
+  await expect(graphOf(app)).toBeVisible();
+  await app.openTab('Notes');
+  await app.run(({ services }) => services.index.reset());
+  await app.settle();
+  await app.openTab('Home');
+  await expect(app.button('Note: Boiler')).toBeVisible();
+});
+
 test('a drag turns the graph, and a dot’s sheet links and asks', async ({ app, page }) => {
   await app.save('Boiler\nOpen the blue valve');
   await app.save('Plumber');

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -17,7 +18,12 @@ export function Graph({ contents }: { contents: GraphContents }) {
   const [frame, setFrame] = useState<Frame | null>(null);
   const [picked, setPicked] = useState<Dot | null>(null);
   const close = () => setPicked(null);
-  useEffect(() => inBackground(graph.arrange(contents)), [graph, inBackground, contents]);
+  const isFocused = useIsFocused();
+  // A rebuilt index clears the sky, and may then give the very same contents.
+  const isCleared = sky === null;
+  useEffect(() => {
+    if (isFocused) inBackground(graph.arrange(contents));
+  }, [graph, inBackground, contents, isFocused, isCleared]);
 
   if (contents.dots.length === 0) {
     return (

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   fill: { flex: 1 },
   block: { paddingVertical: space.md / 2 },
-  heading: { paddingTop: space.lg },
+  heading: { paddingTop: space.lg, paddingBottom: space.hair },
   item: { paddingVertical: space.hair },
   task: { paddingVertical: (size.target - NOTE_TEXT.lineHeight) / 2 },
   label: { ...NOTE_TEXT, minWidth: space.xl, paddingHorizontal: space.xs },

@@ -4,6 +4,7 @@ import { colors, faded } from '@/constants/colors';
 import { CODE_TEXT } from '@/constants/notes';
 import { fonts, opacity } from '@/constants/theme';
 import type { Services } from '@/services/createServices';
+import { findHeading } from '@/services/editor/headings';
 import type { Span, SpanLink } from '@/services/editor/spans';
 import { useServices } from '@/store/context';
 import { openNote } from '@/store/navigation';
@@ -16,12 +17,20 @@ import { ReadingContext } from './reading';
 /** Notes can come from anyone, so a link may not start an action in this app or another. */
 const SAFE_ADDRESS = /^(https?|mailto|tel):/i;
 
-async function follow({ links, device }: Services, { target, isRemote }: SpanLink, path: string) {
+async function follow(
+  { links, notes, device }: Services,
+  { target, isRemote }: SpanLink,
+  path: string,
+) {
   const refuse = (text: string) => showToast({ text, tone: 'failed' });
   if (!isRemote) {
     const note = await links.resolve(target, path);
     if (!note) return refuse(`There is no note called ${quoted(target)}.`);
-    return note.path === path ? undefined : openNote(note);
+    const heading = target.split('#').slice(1).at(-1);
+    const range = heading
+      ? findHeading((await notes.get(note.id))?.body ?? '', heading)
+      : undefined;
+    return range || note.path !== path ? openNote(note, { range }) : undefined;
   }
   if (!SAFE_ADDRESS.test(target)) return refuse('Only web, mail and phone links can be opened.');
   await device.systemUi

@@ -12,6 +12,7 @@ export type Graph = ReturnType<typeof createGraph>;
 
 const layoutSchema = z.object({
   shape: z.number(),
+  edgeCount: z.number(),
   keys: z.array(z.number()),
   points: z.array(z.tuple([z.number(), z.number(), z.number()])),
 });
@@ -26,6 +27,7 @@ function shapeOf({ dots, edges }: GraphContents): number {
 export function createGraph(core: Core, { names }: { names: Names }) {
   const kept = core.settings.define('graphLayout', layoutSchema, {
     shape: 0,
+    edgeCount: 0,
     keys: [],
     points: [],
   });
@@ -43,10 +45,13 @@ export function createGraph(core: Core, { names }: { names: Names }) {
     const shape = shapeOf(contents);
     let points = known.filter((point) => point !== undefined);
     const hasChanged = shape !== before.shape || points.length < keys.length;
-    if (hasChanged && keys.length > 0) points = await settle(contents, known, letScreenDraw);
+    const edgeCount = contents.edges.length;
+    if (hasChanged && keys.length > 0) {
+      points = await settle(contents, known, Math.abs(edgeCount - before.edgeCount), letScreenDraw);
+    }
     if (!wanted) return;
     sky.setState({ ...contents, points: intoUnitBall(points) }, true);
-    if (hasChanged) await kept.set({ shape, keys, points });
+    if (hasChanged) await kept.set({ shape, edgeCount, keys, points });
   });
 
   core.index.emptied.subscribe(() => sky.setState((wanted = null), true));

@@ -18,6 +18,9 @@ const GRAVITY = 0.1;
 const DEPTH_GRAVITY = { note: GRAVITY, hub: 0.35 };
 /** The room that a hub and its notes take, as seen from the front. */
 const HUB_ROOM = { least: 22, perLink: 5, most: 60 };
+const DOT_ROOM = { note: 8, hub: 24 };
+/** With more dots than this, there is no keeping them all apart. */
+const ROOMY = 120;
 const COOLING = 0.045;
 const COLD = 0.01;
 /** Enough for a new dot to find its place while the rest barely move. */
@@ -45,6 +48,7 @@ function startingPoints({ edges }: GraphContents, known: (Point | undefined)[]) 
 export async function settle(
   contents: GraphContents,
   known: (Point | undefined)[],
+  changedEdges: number,
   pause: () => Promise<void>,
 ): Promise<Point[]> {
   const nodes = startingPoints(contents, known).map(([x, y, z] = [NaN, NaN, NaN], place) => ({
@@ -57,14 +61,20 @@ export async function settle(
     (node: Node) =>
       node.hub ? hub : note;
   const links = contents.edges.map(([source, target]) => ({ source, target }));
-  const newcomers = known.filter((point) => !point).length;
-  // In two dimensions, so that no hub hides another until the graph is turned.
-  const hubsApart = forceCollide<Node>(({ hub }) =>
-    Math.min(HUB_ROOM.most, HUB_ROOM.least + HUB_ROOM.perLink * (hub?.noteCount ?? 0)),
-  ).strength(0.5);
-  const simulation = forceSimulation(nodes, 3)
-    .stop()
-    .alpha(clamp((4 * (newcomers + 1)) / nodes.length, GENTLE, 1))
+  const changes = 1 + changedEdges + known.filter((point) => !point).length;
+  /** Collides in two dimensions, so that these dots do not hide each other until the graph is turned. */
+  function apartFromTheFront(among: Node[], room: (node: Node) => number) {
+    const force = forceCollide(room).strength(0.5);
+    force.initialize?.(among, simulation.randomSource(), 2);
+    return (alpha: number) => force(alpha);
+  }
+  const mainHubs = nodes.slice(0, GRAPH.mainHubs).filter(({ hub }) => hub);
+  const clusterRoom = ({ hub }: Node) =>
+    Math.min(HUB_ROOM.most, HUB_ROOM.least + HUB_ROOM.perLink * (hub?.noteCount ?? 0));
+
+  const simulation = forceSimulation(nodes, 3).stop();
+  simulation
+    .alpha(clamp((2.5 * changes) / nodes.length, GENTLE, 1))
     .alphaDecay(COOLING)
     .force('links', forceLink<Node>(links).distance(LINK_LENGTH))
     .force(
@@ -74,15 +84,11 @@ export async function settle(
         .distanceMin(LINK_LENGTH / 4)
         .strength(each(REPULSION)),
     )
-    .force('hubsApart', (alpha) => hubsApart(alpha))
+    .force('hubsApart', apartFromTheFront(mainHubs, clusterRoom))
+    .force('dotsApart', nodes.length > ROOMY ? null : apartFromTheFront(nodes, each(DOT_ROOM)))
     .force('x', forceX<Node>().strength(GRAVITY))
     .force('y', forceY<Node>().strength(GRAVITY))
     .force('z', forceZ<Node>().strength(each(DEPTH_GRAVITY)));
-  hubsApart.initialize?.(
-    nodes.slice(0, GRAPH.mainHubs).filter(({ hub }) => hub),
-    simulation.randomSource(),
-    2,
-  );
   while (simulation.alpha() > COLD) {
     await pause();
     simulation.tick(Math.max(1, Math.floor(DOTS_A_SLICE / nodes.length)));

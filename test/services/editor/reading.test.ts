@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { definitionsIn } from '@/services/editor/dialect';
+import { findHeading } from '@/services/editor/headings';
 import { cutForReading } from '@/services/editor/pieces';
 import { rowsOf, toggleTask, withTitle } from '@/services/editor/rows';
 
@@ -88,6 +89,11 @@ test('words know where they stand in the note', () => {
     spans.map(({ text }) => text),
   );
   expect(new Set(spans.map(({ start }) => start)).size).toBe(9);
+});
+
+test.each(['Next steps?', 'next-steps'])('a link to #%s finds its heading', (name) => {
+  const body = 'Plan\nNext steps?\n## Next\n## Next steps?\nGo';
+  expect(findHeading(body, name)).toEqual({ start: 28, end: 39 });
 });
 
 test('a plain first line is the title', () => {
