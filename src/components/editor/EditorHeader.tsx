@@ -1,6 +1,6 @@
 import { colors } from '@/constants/colors';
 import { KIND_LOOKS, type Mood } from '@/constants/looks';
-import { dayAndTime } from '@/services/text/times';
+import { shortWhen } from '@/services/text/times';
 import { useServices } from '@/store/context';
 import type { DraftState } from '@/types/library';
 import { IconButton } from '../common/IconButton';
@@ -28,7 +28,7 @@ export function EditorHeader({ state: { note, status, text }, isEditable, onDone
     if (!isEditable) return 'Read-only';
     if (status !== 'saved') return isBlank ? 'Empty, so not kept' : label;
     if (!note) return 'Saves as you type';
-    return onDone ? label : dayAndTime(note.updatedAt, clock.now());
+    return onDone ? label : `Edited ${shortWhen(note.updatedAt, clock.now())}`;
   }
   return (
     <Header

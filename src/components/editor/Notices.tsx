@@ -45,7 +45,7 @@ export function DraftNotice({ draft, onRemove }: { draft: Draft; onRemove(): unk
   const [seenCopyId, setSeenCopyId] = useState<string | null>(null);
   if (problem) {
     return (
-      <Notice tone="failed" title="Your text is here, but not saved" message={problem}>
+      <Notice tone="failed" message={problem}>
         <Chip label="Try again" selected onPress={() => draft.save().then(reportFailure)} />
       </Notice>
     );

@@ -20,7 +20,7 @@ const SYNC_WARNING =
 
 const BRING_OR_LEAVE = [
   { value: 'bring', label: 'Bring my notes' },
-  { value: 'leave', label: 'Leave them where they are' },
+  { value: 'leave', label: 'Leave them behind' },
 ] as const;
 
 const nameOf = (location: VaultLocation) => (location ? quoted(location.name) : 'the app folder');

@@ -25,6 +25,8 @@ export type Row = Block & { gutters: Gutter[]; end: number };
 
 const TASK_OPENING = /^[\s>]*(?:(?:[-*+]|\d+[.)])\s[\s>]*)+\[(?=[ xX]\](?:\s|$))/;
 const EMPTY_TASK = /^\[[ xX]\]\s*$/;
+/** A longer first line is a paragraph, and would be hard to read in the title's type. */
+const LONGEST_TITLE = 120;
 const CALLOUT = /^\[!(\w+)\][+-]? */;
 
 const withoutSpaces = (text = '') => text.replace(/\s/g, '');
@@ -157,6 +159,8 @@ export function withTitle(rows: Row[]): Row[] {
   if (first?.type !== 'words' || first.gutters.length > 0) return rows;
   const lineEnd = first.spans.findIndex(({ text }) => text === '\n');
   const end = first.spans[lineEnd]?.start;
+  const length = (end ?? first.end) - (first.spans[0]?.start ?? 0);
+  if (length > LONGEST_TITLE) return rows;
   if (end === undefined) return [{ ...first, level: 1 }, ...others];
   return [
     { ...first, level: 1, spans: first.spans.slice(0, lineEnd), end },

@@ -11,8 +11,8 @@ const MOST_ZOOM = 5;
 const EYE_DISTANCE = 3.2;
 /** The ball is stretched towards the frame's shape, but no further than this. */
 const MOST_STRETCH = 1.75;
-/** Dots have their stated size in a graph of this many, and shrink as it fills. */
-const ROOMY_COUNT = 80;
+/** Dots have their stated size with this many square points each, and shrink as room runs out. */
+const ROOM_A_DOT = 3000;
 
 /** A dot on the screen. `nearness` runs from 0 at the back to 1 at the front. */
 export interface Spot {
@@ -61,7 +61,8 @@ export function project({ dots, points }: Sky, camera: Camera, { width, height }
   const [roomX, roomY] = [width / 2 - GRAPH.margin.x, height / 2 - GRAPH.margin.y];
   const reachX = Math.min(roomX, roomY * MOST_STRETCH) * camera.zoom;
   const reachY = Math.min(roomY, roomX * MOST_STRETCH) * camera.zoom;
-  const size = clamp((ROOMY_COUNT / dots.length) ** 0.25, 0.7, 1.35) * camera.zoom ** 0.4;
+  const roominess = (width * height) / dots.length / ROOM_A_DOT;
+  const size = clamp(roominess ** 0.3, 0.65, 1.35) * camera.zoom ** 0.4;
   return dots.map((dot, place) => {
     const [x, y, z] = points[place] ?? [0, 0, 0];
     const forward = z * cosYaw - x * sinYaw;
