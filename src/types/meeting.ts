@@ -29,7 +29,7 @@ export interface MeetingAction extends Moment {
 
 export const MEETING_SOURCES = ['mic', 'systemAudio', 'imported'] as const;
 
-export type MeetingSource = (typeof MEETING_SOURCES)[number];
+type MeetingSource = (typeof MEETING_SOURCES)[number];
 
 /**
  * The work that comes next. A failed meeting keeps its stage, and Retry goes on from there.
@@ -43,7 +43,7 @@ export const MEETING_STAGES = [
   'done',
 ] as const;
 
-export type MeetingStage = (typeof MEETING_STAGES)[number];
+type MeetingStage = (typeof MEETING_STAGES)[number];
 
 /** All that a meeting's Markdown file holds. Every text is plain words, not Markdown. */
 export interface Meeting {

@@ -66,6 +66,16 @@ describe('checking', () => {
     expect(checked({ owner: 'Speaker 1', due: 'by Monday' })).toEqual({ ...action, startMs: 0 });
   });
 
+  test.each([
+    [['So we definitely want a power button.', 'Yes.'], 'keyPoint'],
+    [['So we definitely want a power button.', 'I’ll add it.'], 'action'],
+  ])('a task found in %j is listed as %s', (lines, type) => {
+    const { findings } = check(spoken(lines), [
+      { type: 'action', text: 'Add a power button', line: 0 },
+    ]);
+    expect(findings).toMatchObject([{ type }]);
+  });
+
   test('an invented title or sentence of the summary is dropped', () => {
     const written = {
       title: 'Quarterly roadmap',

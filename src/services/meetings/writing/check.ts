@@ -13,7 +13,7 @@ import {
   termsOf,
   wordsOf,
 } from './terms';
-import { NEGATIONS, OPPOSITES } from './vocabulary';
+import { COMMITMENT, NEGATIONS, OPPOSITES } from './vocabulary';
 import type { Line, Window } from './windows';
 
 /** An item may draw on this many lines either side of its own. */
@@ -23,7 +23,8 @@ const ENOUGH_SUPPORT = 0.5;
 /** "not to raise", "not going to raise". */
 const NEGATION_REACH = 3;
 const FIRST_PERSON = /^(?:i|me|myself|speaker)$/i;
-const NOBODY = /^(?:we|us|you|they|he|she|it|someone|somebody|nobody|no one|none|(?:the )?team)$/i;
+const NOBODY =
+  /^(?:we|us|you|they|he|she|it|someone|somebody|nobody|no one|none|everyone|(?:the )?(?:team|group|participants))$/i;
 
 export interface CheckedFinding extends Omit<Finding, 'line'> {
   startMs: number;
@@ -95,7 +96,8 @@ function ownerAndDue(
 function checkFinding(finding: Finding, heard: HeardLine[], language: string): CheckedFinding | [] {
   const text = oneLine(finding.text);
   const terms = termsOf(text, language);
-  const around = (place: number) => heard.slice(Math.max(0, place - REACH), place + REACH + 1);
+  const around = (place: number, reach = REACH) =>
+    heard.slice(Math.max(0, place - reach), place + reach + 1);
   // A word said further off counts half: people name a subject once and then say "it".
   const inWindow = shareIn(terms, ...termSets(heard));
   const candidates = heard.flatMap((line, place) => {
@@ -118,7 +120,11 @@ function checkFinding(finding: Finding, heard: HeardLine[], language: string): C
   const stranger = termsOf(action.owner ? '' : (finding.owner ?? ''), language);
   const namesStranger =
     shareIn(stranger, terms) === 1 && shareIn(stranger, ...termSets(heard)) === 0;
-  return namesStranger ? [] : action;
+  if (namesStranger) return [];
+  // Small models turn an idea into a task that nobody took on.
+  const isTakenOn =
+    !isEnglish(language) || around(best.place, 1).some((line) => COMMITMENT.test(line.text));
+  return isTakenOn ? action : { ...checked, type: 'keyPoint' };
 }
 
 /** Keeps what the window's own words support, and gives each item the moment when it was said. */

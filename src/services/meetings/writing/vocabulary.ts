@@ -24,6 +24,10 @@ export const NEGATIONS = setOf(`not no never nicht kein keine keinen pas non nao
 export const REJECTING =
   /^(?:without|against|instead|rather|avoid|reject|drop|skip|scrap|cancel|exclud|omit|abandon|stop|remov|eliminat|unchanged|unnecessary|forget|ditch|rid$|none|nothing|neither)/;
 
+/** How a task is taken on or handed out. */
+export const COMMITMENT =
+  /['’]ll\b|\b(?:will|shall|must|should|gonna|(?:going|needs?|ha(?:s|ve)|got|supposed|remember|forget|agreed|promised?) to|(?:can|could|would) (?:you|someone)|I can|let(?: me|['’]s)|please|make sure|action|task|homework|assign\w*|responsible|tomorrow|next (?:week|time)|(?:by|before|for) \w+day)\b/i;
+
 export const OPPOSITES = [
   [/\b(?:rais|increas|ris[ei])/i, /\b(?:lower|decreas|reduc|cut)/i],
   [/\b(?:buy|bought)/i, /\b(?:sell|sold)/i],
