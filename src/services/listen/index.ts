@@ -49,6 +49,7 @@ export function createListen(
     },
 
     language: speech.language,
+    hints: names.hints,
     listLanguages: speech.listLanguages,
     downloadLanguage: speech.download,
     /** Whether speech can be recognised on the phone. It asks for a permission that was skipped. */
