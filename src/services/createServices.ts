@@ -27,8 +27,11 @@ export async function createServices(device: Device) {
   const calendar = createCalendar(core, { meetings });
   const spending = createSpending(core);
   const ask = createAsk(core, { meetings, names });
-  const commands = [calendar.command, spending.command];
-  const assistant = createAssistant(core, { ask, listen, commands });
+  const familiar = {
+    commands: [calendar.command, calendar.agenda, spending.command],
+    lookUps: [calendar.agenda, spending.command],
+  };
+  const assistant = createAssistant(core, { ask, listen, ...familiar });
   const services = {
     ...core,
     ...{ lock, names, meetings, listen, calendar, spending, ask, assistant },

@@ -13,3 +13,7 @@ export function within<Value>(clock: Clock, ms: number, work: Promise<Value>) {
     work.then(resolve, reject).finally(cancel);
   });
 }
+
+/** Await it between slices of long work. */
+export const letScreenDraw = (clock: Clock) =>
+  new Promise<void>((resolve) => clock.after(0, resolve));

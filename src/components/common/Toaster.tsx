@@ -1,3 +1,4 @@
+import { throttle } from 'es-toolkit/function';
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +14,8 @@ import { Icon } from './Icon';
 const GLANCE_MS = 3000;
 /** Time to read a cause, or to reach Undo. */
 const READ_MS = 7000;
+/** The library adds a toast a frame late, and until then it cannot be replaced. */
+const SPACING_MS = 250;
 
 function ToastCard({ text, tone, action, hide }: ToastMessage & { hide(): void }) {
   const isFailure = tone === 'failed';
@@ -45,14 +48,16 @@ export function Toaster() {
   const { top } = useSafeAreaInsets();
   useEffect(
     () =>
-      toasts.subscribe((message) => {
-        AccessibilityInfo.announceForAccessibility(message.text);
-        container.current?.hideAll();
-        container.current?.show(message.text, {
-          duration: message.action || message.tone === 'failed' ? READ_MS : GLANCE_MS,
-          data: message,
-        });
-      }),
+      toasts.subscribe(
+        throttle((message: ToastMessage) => {
+          AccessibilityInfo.announceForAccessibility(message.text);
+          container.current?.hideAll();
+          container.current?.show(message.text, {
+            duration: message.action || message.tone === 'failed' ? READ_MS : GLANCE_MS,
+            data: message,
+          });
+        }, SPACING_MS),
+      ),
     [],
   );
   return (

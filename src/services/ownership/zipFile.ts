@@ -1,6 +1,7 @@
 import { Buffer } from 'buffer';
 import type { BaseDevice } from '@/types/device';
 import type { StoredFile } from '@/types/storage';
+import { letScreenDraw } from '../lifecycle';
 
 export const PIECE_BYTES = 256 * 1024;
 
@@ -66,7 +67,7 @@ export async function writeZip(
     if ((unwrittenBytes += bytes) < PIECE_BYTES) return;
     await flush();
     // Checksums are worked out in JavaScript, so the screen needs its turn.
-    await new Promise<void>((resolve) => clock.after(0, resolve));
+    await letScreenDraw(clock);
   }
 
   await new Promise<void>((resolve, reject) => {

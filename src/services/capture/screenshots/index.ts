@@ -6,7 +6,7 @@ import type { Note } from '@/types/note';
 import { fail, succeed, type Failure, type Result } from '@/types/result';
 import type { Unsubscribe } from '@/types/signal';
 import type { Core } from '../../core';
-import { onComingToFront, within } from '../../lifecycle';
+import { letScreenDraw, onComingToFront, within } from '../../lifecycle';
 import { coalesce } from '../../serial';
 import { READ_ONLY } from '../../subscription';
 import { createBacklog } from './backlog';
@@ -52,7 +52,7 @@ export function createScreenshots(core: Core) {
     if (subscription.isActive()) backlog.add(shots.map(keeping.noteIdOf));
     for (const shot of left) {
       // Lets the screen draw.
-      await new Promise<void>((resume) => clock.after(0, resume));
+      await letScreenDraw(clock);
       if (savingSince.getState() === null) break;
       const kept = subscription.isActive() ? await keeping.keep(shot) : READ_ONLY;
       if (kept.ok) left.delete(shot);
