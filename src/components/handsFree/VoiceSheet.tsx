@@ -16,8 +16,8 @@ import { AppText } from '../common/AppText';
 import { Sheet } from '../common/Sheet';
 
 const WORDS = {
-  ask: { title: 'Ask', invitation: 'What would you like to know?' },
-  remember: { title: 'Remember', invitation: 'What should I remember?' },
+  ask: { title: 'Ask', invitation: 'What would you like to know?', placeholder: 'A question…' },
+  remember: { title: 'Remember', invitation: 'What should I remember?', placeholder: 'A fact…' },
 };
 
 /** One quick turn of Ask's conversation, over whatever is on screen. */
@@ -83,6 +83,7 @@ export function VoiceSheet({ purpose, draft, onClose }: OpenVoiceSheet & { onClo
         />
       ) : (
         <Composer
+          placeholder={WORDS[purpose].placeholder}
           text={text}
           onChangeText={setText}
           onSend={send}

@@ -72,7 +72,11 @@ export function createPerformer(
       case 'ask':
         return reading(async () => {
           const patienceMs = Math.max(0, at + PATIENCE_MS - device.clock.now());
-          return outcomeOf(await assistant.ask(request.text, { patienceMs }));
+          return outcomeOf(
+            (await spending.command(request.text, {})) ??
+              (await calendar.agenda(request.text, {})) ??
+              (await assistant.ask(request.text, { patienceMs })),
+          );
         });
 
       case 'spending':
@@ -90,7 +94,7 @@ export function createPerformer(
           request.action === 'remember'
             ? await assistant.remember(request.text, options)
             : ((await calendar.command(request.text, options)) ??
-              (await calendar.command(`remind me ${request.text}`, options)));
+              (await calendar.command(`remind me: ${request.text}`, options)));
         for (const answer of request.answers) {
           if (reply?.resume) reply = await reply.resume(answer, options);
         }

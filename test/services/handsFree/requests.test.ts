@@ -75,6 +75,7 @@ describe('reminders and spending', () => {
       const reply = await send('remind', { text, answers: ['tomorrow at 5'] });
       expect(reply.text).toMatch(/tomorrow.*17:00/);
       expect(await phone.listNotes()).toMatchObject([{ kind: 'reminder', title: 'Call Ana' }]);
+      expect((await send('ask', { text: 'what is on tomorrow' })).text).toContain('Call Ana');
     },
   );
 
@@ -112,6 +113,7 @@ describe('reminders and spending', () => {
     for (const text of ['this week', 'at Lidl', 'How much did I spend today?']) {
       expect((await send('spending', { text })).text).toContain('20.00 EUR');
     }
+    expect((await send('ask', { text: 'how much did I spend at Lidl' })).text).toContain('20.00');
   });
 });
 
