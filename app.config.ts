@@ -3,6 +3,14 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = 'app.starkept';
 const GROUND = '#08080C';
 
+/** Apple's reason codes for the APIs that modules/ uses. The App Store refuses a build without them. */
+const API_REASONS = {
+  FileTimestamp: ['C617.1', '3B52.1'],
+  UserDefaults: ['CA92.1', '1C8F.1'],
+  DiskSpace: ['E174.1'],
+  SystemBootTime: ['35F9.1'],
+};
+
 const config: ExpoConfig = {
   name: 'Starkept',
   slug: 'starkept',
@@ -17,6 +25,13 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     deploymentTarget: '18.0',
     appleTeamId: process.env.APPLE_TEAM_ID,
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
   },
   android: {
     package: APP_ID,

@@ -1,6 +1,14 @@
 import { basename, dirname } from 'node:path';
 import { expect, test } from 'vitest';
-import { components, entitlements, exists, infoPlist, linked, read } from './support/prebuilt';
+import {
+  components,
+  entitlements,
+  exists,
+  infoPlist,
+  linked,
+  read,
+  readPlist,
+} from './support/prebuilt';
 import { findSources, readSource } from './support/project';
 
 test('the app is Starkept, dark and upright', () => {
@@ -38,6 +46,15 @@ test('Files shows the notes folder, and on Android only Files may open it', () =
   expect(components('provider')['app.starkept.vault.NotesProvider'].$['android:permission']).toBe(
     'android.permission.MANAGE_DOCUMENTS',
   );
+});
+
+test('the privacy manifest gives its reasons, and declares no tracking or collected data', () => {
+  const privacy = readPlist('ios/Starkept/PrivacyInfo.xcprivacy');
+  expect(privacy).toMatchObject({ NSPrivacyTracking: false, NSPrivacyCollectedDataTypes: [] });
+  expect(privacy.NSPrivacyAccessedAPITypes).toContainEqual({
+    NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryFileTimestamp',
+    NSPrivacyAccessedAPITypeReasons: ['C617.1', '3B52.1'],
+  });
 });
 
 test('the app and its extensions share one app group', () => {
