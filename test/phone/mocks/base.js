@@ -15,3 +15,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').rando
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', currencyCode: 'GBP' }],
 }));
+
+// React Native has these, and Jest's environment does not.
+globalThis.requestIdleCallback = setImmediate;
+globalThis.cancelIdleCallback = clearImmediate;
