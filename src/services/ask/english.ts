@@ -88,9 +88,9 @@ export const SECTION_PHRASES: [RegExp, MeetingSection][] = [
 
 export const LATEST =
   /\b(?:last|latest|most recent|newest)\b(?= (?:meeting|lecture|recording|call|class|screenshot|note|purchase|reminder|saved)\b)/gi;
-/** An earlier state, or what someone else once did: a newer note does not replace these. */
-export const ABOUT_EARLIER =
-  /\b(?:old|older|previous|previously|earlier|first|original|originally|before|used to|did(?! (?:i|we)\b))\b/i;
+/** A newer note does not replace an earlier state, an explanation, or what someone else did. */
+export const NEVER_REPLACED =
+  /\b(?:old|older|previous|previously|earlier|first|original|originally|before|used to|why|how (?:do|does|to|can)|what is an?|did(?! (?:i|we)\b))\b/i;
 /** These want one particular, which a list of notes does not give. */
 export const ASKS_FOR_DETAIL = /\b(?:when|where|who|whose|why|how(?! many| about)|what time)\b/i;
 

@@ -12,7 +12,9 @@ const SHORTEST_PASSAGE = 200;
 const LONGEST_PASSAGE = 440;
 /** Enough places for the passages of a 5 MB note. */
 export const PLACE_BITS = 15;
-const LINK_ADDRESS = /\]\([^)\s]*\)/g;
+/** `[plan]: work/plan.md`, which is not shown. */
+export const LINK_DEFINITION = /^\[[^\]^\n]+\]: \S+(?: ["'].*)?$/m;
+const LINK_ADDRESS = new RegExp(`\\]\\([^)\\s]*\\)|${LINK_DEFINITION.source}`, 'gm');
 
 export const keyOf = (passageId: number) => Math.floor(passageId / 2 ** PLACE_BITS);
 
@@ -25,6 +27,7 @@ export interface Passage extends TextRange {
 /** A note's telling front matter as lines, which are taken to stand just before its body. */
 export const propertyLines = (note: Note) =>
   propertiesOf(note)
+    .filter(([, text]) => text !== note.title)
     .map(([key, text]) => `${key}: ${text}\n`)
     .join('');
 
@@ -53,7 +56,7 @@ function rowsOf(note: Note) {
     note.ours || name === note.title ? note.title : `${note.title} ${name}`,
   );
   return passagesOf(note).map(({ id, start, end, markdown }) => {
-    const words = markdown.includes('](') ? markdown.replace(LINK_ADDRESS, ']') : markdown;
+    const words = markdown.includes(']') ? markdown.replace(LINK_ADDRESS, ']') : markdown;
     return [id, title, indexedWords(words), start, end];
   });
 }

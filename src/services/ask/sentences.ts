@@ -2,7 +2,7 @@ import type { Note, TextRange } from '@/types/note';
 import { meetingLines, type MeetingLine, type MeetingSection } from '../meetings/file/places';
 import { plainText } from '../text/plainText';
 import { splitSentences } from '../text/sentences';
-import { propertyLines } from './passages';
+import { LINK_DEFINITION, propertyLines } from './passages';
 
 /** How far a range grows to take in the whole of its first and last sentence. */
 const REACH = 400;
@@ -69,6 +69,8 @@ export function sentencesIn(note: Note, range: TextRange): Sentence[] {
       const markdown = source.slice(start - origin, end - origin);
       // A fact was stated, not written in Markdown: the stars in a password are stars.
       const text = note.kind === 'fact' ? markdown : plainText(markdown);
-      return text ? { start, end, text, label: '', startMs: null } : [];
+      return text && !LINK_DEFINITION.test(markdown)
+        ? { start, end, text, label: '', startMs: null }
+        : [];
     });
 }

@@ -145,6 +145,7 @@ export interface Candidate extends TextRange {
   /** Both folded. */
   title: string;
   words: string;
+  /** To the minute if it is only the file's time, since files copied together are as old. */
   createdAt: number;
   /** Of the note's file, in bytes. */
   size: number;
@@ -153,7 +154,8 @@ export interface Candidate extends TextRange {
 export const readCandidates = (index: Index, ids: number[]) =>
   index.query<Candidate>(
     `SELECT passages.rowid AS id, key, passages.title, words, start, finish AS "end",
-            created_at AS createdAt, size
+            size, iif(file_id IS NULL AND created_at = updated_at,
+                      created_at / 60000 * 60000, created_at) AS createdAt
      FROM passages CROSS JOIN notes ON key = passages.rowid >> ${PLACE_BITS}
      WHERE passages.rowid IN ${LIST}`,
     [list(ids)],

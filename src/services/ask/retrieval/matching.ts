@@ -39,16 +39,18 @@ export function createMatcher(terms: Term[], expected?: RegExp) {
     const counts = terms.map(() => 0);
     const sentences: MatchedSentence[] = [];
     let [all, pairs, bits, last, hasExpected] = [0, 0, 0, OTHER, false];
+    let others = 0;
     for (const word of `${folded}\n`.match(WORD_OR_MARK) ?? []) {
       let role = roles.get(word);
       if (role === undefined) roles.set(word, (role = findRole(word)));
       if (role === STOP) continue;
+      if (role === OTHER) others++;
       if (role >= 0) {
         (counts[role] as number)++;
         bits |= 1 << role;
         if (last >= 0 && role === last + 1) pairs |= 1 << last;
       } else if (role === FULL_STOP) {
-        if (bits) sentences.push({ bits, hasExpected });
+        if (bits || hasExpected) sentences.push({ bits, hasExpected });
         all |= bits;
         bits = 0;
         hasExpected = false;
@@ -56,6 +58,6 @@ export function createMatcher(terms: Term[], expected?: RegExp) {
       else if (role !== OTHER) (counts[FIRST_KIN - role] as number) += KIN_WEIGHT;
       last = role;
     }
-    return { counts, sentences, all, pairs };
+    return { counts, sentences, all, pairs, others };
   };
 }

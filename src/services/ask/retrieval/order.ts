@@ -1,6 +1,6 @@
 import { partition } from 'es-toolkit/array';
 import type { TextRange } from '@/types/note';
-import { ABOUT_EARLIER } from '../english';
+import { NEVER_REPLACED } from '../english';
 import type { Question } from '../question';
 import { isGiven, type Scope } from './scope';
 
@@ -57,5 +57,5 @@ export function orderHits(hits: Hit[], question: Question, scope: Scope | null):
   // Where the day or the meeting that was named states it, other days would only mislead.
   const named = isDated ? boosted.filter(({ key }) => inScope.has(key)) : [];
   const kept = named.some(statesIt) ? named : boosted;
-  return ABOUT_EARLIER.test(text) ? kept : newestFirst(kept);
+  return NEVER_REPLACED.test(text) ? kept : newestFirst(kept);
 }

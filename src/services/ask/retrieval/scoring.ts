@@ -8,7 +8,7 @@ const NOTE_SATURATION = 1.2;
 /** BM25's b. */
 const LENGTH_DISCOUNT = 0.5;
 /** Each against a passage's own BM25. */
-const WEIGHTS = { note: 0.6, pair: 0.3, sentence: 0.3, expected: 0.8, neighbour: 0.15 };
+const WEIGHTS = { note: 0.6, title: 0.6, pair: 0.3, sentence: 0.3, expected: 0.8, neighbour: 0.15 };
 
 interface ScoredPassage extends Candidate {
   score: number;
@@ -57,6 +57,9 @@ export function createScorer(terms: WeighedTerm[], passagesANote: number, expect
       (candidates[0]?.size ?? 0) / (passagesANote * USUAL_PASSAGE_LENGTH),
       NOTE_SATURATION,
     );
+    // A note named for the subject goes before one that only links to it.
+    const titleScore = total(title.all, 'worth') / (1 + title.others / 2);
+    const shared = WEIGHTS.note * noteScore + WEIGHTS.title * titleScore;
     let inNote = title.all;
     const passages = candidates.map((candidate): ScoredPassage => {
       const { id, words } = candidate;
@@ -73,11 +76,11 @@ export function createScorer(terms: WeighedTerm[], passagesANote: number, expect
       let [together, sentenceCoverage] = [0, 0];
       for (const { bits, hasExpected } of sentences) {
         const weight = WEIGHTS.sentence + (hasExpected ? WEIGHTS.expected : 0);
-        together = Math.max(together, weight * total(bits, 'worth'));
+        together = Math.max(together, weight * total(bits | title.all, 'worth'));
         if (expected && !hasExpected) continue;
         sentenceCoverage = Math.max(sentenceCoverage, total(bits, 'need'));
       }
-      const score = own + together + WEIGHTS.pair * pairWorth(pairs) + WEIGHTS.note * noteScore;
+      const score = own + together + WEIGHTS.pair * pairWorth(pairs) + shared;
       return { ...candidate, score: score / scale, sentenceCoverage };
     });
     return { passages, coverage: total(inNote, 'need'), titleCoverage: total(title.all, 'need') };
