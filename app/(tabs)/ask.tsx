@@ -29,9 +29,12 @@ export default function AskScreen() {
   const aboutNoteId = subject?.id;
 
   // A link's words only fill the input: nothing from outside is sent unseen.
-  const [draft, setDraft] = useState({ offered: '', text: '' });
-  const text = offered && offered !== draft.offered ? String(offered) : draft.text;
-  const setText = (typed: string) => setDraft({ offered, text: typed });
+  const [typed, setTyped] = useState('');
+  const text = String(offered) || typed;
+  function setText(changed: string) {
+    setTyped(changed);
+    if (offered) router.setParams({ text: '' });
+  }
 
   useFocusEffect(useCallback(() => hush, [hush]));
 
@@ -41,7 +44,7 @@ export default function AskScreen() {
     if (said === text) setText('');
     const reply = await conversation.send(said, { aboutNoteId });
     AccessibilityInfo.announceForAccessibility(reply.text);
-    if (wentWrong(reply)) setDraft((now) => ({ offered, text: now.text || said }));
+    if (wentWrong(reply)) setTyped((since) => since || said);
   });
 
   const speak = subscribersOnly(async () => {

@@ -39,7 +39,7 @@ export function createAsk(core: Core, uses: { meetings: Meetings; names: Names }
   }
 
   async function conclude(findings: Findings, options: SayOptions): Promise<Partial<Answer>> {
-    const { question, found, close, overview } = findings;
+    const { question, found, likely, close, overview } = findings;
     const quote = (notes: typeof found) =>
       notes.map((each) => bestSentenceOf(each, question.terms));
     if (overview) return { outcome: 'answered', ...overview };
@@ -50,7 +50,7 @@ export function createAsk(core: Core, uses: { meetings: Meetings; names: Names }
     const patience = options.patienceMs ?? PATIENCE_MS;
     const replied = await within(device.clock, patience, askModel(device, findings, options));
     if (!replied?.ok) {
-      const sources = quote(found.slice(0, KEYWORD_RESULTS));
+      const sources = quote(likely.slice(0, KEYWORD_RESULTS));
       return { outcome: 'keywords', retrieved, sources, notice: noticeOf(replied) };
     }
     if (replied.value.sources.length > 0)
@@ -59,7 +59,7 @@ export function createAsk(core: Core, uses: { meetings: Meetings; names: Names }
     const [chosen] =
       options.aboutNoteId && question.section === 'summary' && !hasSubject(question) ? found : [];
     if (chosen) return { outcome: 'answered', ...readOpening(chosen) };
-    return { retrieved, close: quote(found.slice(0, CLOSE_NOTES)) };
+    return { retrieved, close: quote(likely.slice(0, CLOSE_NOTES)) };
   }
 
   async function reply(text: string, options: SayOptions): Promise<Reply> {

@@ -29,7 +29,7 @@ function cite(claims: Claim[], excerpts: Excerpt[], question: string): Cited {
 /** Has the model answer from what was found, and keeps only the statements that pass the check. */
 export async function askModel(
   { intelligence, clock }: Device,
-  { question, thread, found }: Findings,
+  { question, thread, likely }: Findings,
   { previous, signal }: SayOptions,
 ): Promise<Success<Cited> | ModelFailure> {
   const { period } = question;
@@ -38,7 +38,7 @@ export async function askModel(
     thread.length === 1 &&
     period &&
     (question.isAboutNoting || question.kinds.length > 0) &&
-    found.every(({ note }) => note.createdAt >= period.start && note.createdAt < period.end);
+    likely.every(({ note }) => note.createdAt >= period.start && note.createdAt < period.end);
   const before = thread.slice(0, -1).join(' ');
   const context = {
     now: clock.now(),
@@ -46,7 +46,7 @@ export async function askModel(
   };
 
   for (let room = PASSAGES_ROOM; ; room /= 2) {
-    const excerpts = packExcerpts(found, room);
+    const excerpts = packExcerpts(likely, room);
     const passages = excerpts.map(toModelPassage);
     if (passages.length === 0) return succeed({ statements: [], sources: [] });
     const replied = await intelligence.answer(

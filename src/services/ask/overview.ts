@@ -4,9 +4,10 @@ import { meetingLines, type MeetingSection } from '../meetings/file/places';
 import { counted } from '../text/counted';
 import { ASKS_FOR_DETAIL } from './english';
 import { readNotes, type Found } from './excerpts';
-import type { Question } from './question';
+import { hasSubject, type Question } from './question';
 import { bestSentenceOf, toSource } from './quotes';
 import { TOP_NOTES } from './retrieval';
+import { isGiven, type Scope } from './retrieval/scope';
 import { lineAsSentence } from './sentences';
 
 const MOST_MEETINGS = 4;
@@ -70,7 +71,7 @@ export async function readSection(
 }
 
 /** "What did I note last week": the notes themselves. */
-export async function listNotes(index: Index, question: Question, keys: number[]) {
+async function listNotes(index: Index, question: Question, keys: number[]) {
   const { period, kinds, wantsLatest, text } = question;
   if (ASKS_FOR_DETAIL.test(text)) return null;
   const found = await readOpenings(index, keys.slice(0, TOP_NOTES));
@@ -85,6 +86,15 @@ export async function listNotes(index: Index, question: Question, keys: number[]
       : `You have ${counted(keys.length, noun)}${when}${newest}:`,
     found.map((each) => ({ text: each.note.title, source: bestSentenceOf(each, []) })),
   );
+}
+
+/** For a question that names only a time, a kind of note or a part of a meeting. */
+export async function overviewOf(index: Index, question: Question, scope: Scope) {
+  if (hasSubject(question)) return null;
+  const section = await readSection(index, question, scope.keys);
+  const wantsNotes = !isGiven(scope) && (question.section ?? 'summary') === 'summary';
+  const isOfAnyKind = question.kinds.length === 0;
+  return wantsNotes && (!section || isOfAnyKind) ? listNotes(index, question, scope.keys) : section;
 }
 
 export function readOpening(found: Found): Overview {

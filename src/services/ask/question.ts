@@ -10,6 +10,8 @@ const MOST_TERMS = 24;
 const LIGHT_WEIGHT = 0.3;
 /** Of a word carried over from the question before. */
 const INHERITED_WEIGHT = 0.5;
+/** Words in quote marks are only words, even "Monday" or "meeting". */
+const QUOTED = /[“"][^”"]*[”"]/g;
 const LIGHT_STEMS = new Set(english.LIGHT_WORDS.map(stemOf));
 
 export interface Term {
@@ -54,7 +56,7 @@ function termsOf(text: string, subject: Set<string>): Term[] {
 
 /** Parts a question into what it is about, and when and in what kind of note to look. */
 export function readQuestion(text: string, now: number): Question {
-  const named = findPeriod(text, now);
+  const named = findPeriod(text.replace(QUOTED, ''), now) && findPeriod(text, now);
   // "In 1973" or "on Friday" may be what a note says rather than when it was made.
   const isNamedDate = /\d{4}/.test(named?.label ?? '');
   const isComing = isNamedDate && !/\d{4}/.test(text) && english.PRESENT_TENSE.test(text);
@@ -71,6 +73,7 @@ export function readQuestion(text: string, now: number): Question {
     without(text, [english.LATEST, ...framing, ...unsaid, english.FILLER]),
   );
   const subject = new Set([...unframed].filter((stem) => dateless.has(stem)));
+  for (const stem of contentStems(text.match(QUOTED)?.join(' ') ?? '')) subject.add(stem);
   return {
     text,
     terms: termsOf(without(isNamedDate ? text : undated, unsaid), subject),

@@ -51,6 +51,20 @@ describe('time and kind', () => {
     ]);
   });
 
+  test('a meeting with no notes yet is read itself', async () => {
+    const phone = await phoneWith();
+    phone.setModel('phone');
+    await phone.addMeeting({ stage: 'needsModel', transcript: PRICING.transcript }, daysAgo(1));
+    expect((await phone.ask('summarise yesterday’s meeting')).outcome).toBe('keywords');
+  });
+
+  test('words in quote marks are not read as a date', async () => {
+    const phone = await phoneWith([['Dentist on Monday\nBring the X-ray.', daysAgo(30)]]);
+    expect((await phone.ask('What did I note about “Dentist on Monday”?')).outcome).toBe(
+      'answered',
+    );
+  });
+
   test('a kind narrows a list', async () => {
     const phone = await phoneWith([
       'Soup\nLentils.',

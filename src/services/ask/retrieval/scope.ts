@@ -51,6 +51,9 @@ export async function scopeOfQuestion(index: Index, question: Question): Promise
   }
 
   const keys = await select(kinds);
+  // With no notes written yet, the meeting itself is read.
+  const isOneMeant = section && kinds.includes('meeting') && (period || wantsLatest);
+  if (isOneMeant && !hasSubject(question) && keys.length > 0) return { keys, hold: 'chosen' };
   // Yesterday's meeting may have been typed up as a plain note.
   const isTypedUp = keys.length === 0 && period && kinds.includes('meeting');
   return {

@@ -25,15 +25,14 @@ export function keepVectors(core: Core) {
 
   const followModel = coalesce(async () => {
     const model = (await embed(PROBE))?.model;
-    const [known] = await index.query<{ value: string }>(
-      "SELECT value FROM meta WHERE name = 'embedder'",
-    );
-    if (!model || model === known?.value) return;
-    await index.transaction(async (sql) => {
-      await sql.query("INSERT OR REPLACE INTO meta VALUES ('embedder', ?)", [model]);
-      if (known) await sql.query('DELETE FROM vectors WHERE model != ?', [model]);
+    if (!model) return;
+    // As two ranges of the index, since `!=` would read every row.
+    const ofOthers = 'FROM vectors WHERE model < ? OR model > ?';
+    if ((await index.query(`SELECT 1 ${ofOthers} LIMIT 1`, [model, model])).length === 0) return;
+    await queue.holdFor(async () => {
+      await queue.redo(EMBEDDING);
+      await index.transaction((sql) => sql.query(`DELETE ${ofOthers}`, [model, model]));
     });
-    if (known) await queue.redo(EMBEDDING);
   });
 
   const forgetDeparted = coalesce(async () => {
@@ -45,6 +44,7 @@ export function keepVectors(core: Core) {
     );
   });
 
+  core.afterLaunch(forgetDeparted);
   core.afterLaunch(followModel);
   onComingToFront(device.lifecycle, () => core.inBackground(followModel()));
   notes.changed.subscribe(
