@@ -66,7 +66,7 @@ export function readQuestion(text: string, now: number): Question {
   const sections = english.SECTION_PHRASES.filter(([phrase]) => has(undated, phrase));
   const without = (words: string, phrases: RegExp[]) =>
     joinPrefixes(phrases.reduce((left, phrase) => left.replace(phrase, ' '), words));
-  const unsaid = [english.LATEST, english.NOTING];
+  const unsaid = [english.ASKS_FOR_ALL, english.LATEST, english.NOTING];
   const framing = [...kinds, ...sections].map(([phrase]) => phrase);
   const dateless = contentStems(without(undated, []));
   const unframed = contentStems(

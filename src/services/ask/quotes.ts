@@ -10,6 +10,7 @@ import { sentencesIn, type Sentence } from './sentences';
 import { contentStems, stemOf } from './words';
 
 const FOLDED_WORD = new RegExp(`[${FOLDED_LETTERS}]+`, 'g');
+const ADDRESS = /https?:\S+/g;
 const LONGEST_QUOTE = 360;
 const FEW_WORDS = 4;
 const LEAD_IN = 80;
@@ -59,7 +60,9 @@ export function toSource(
 
 /** Scores sentences by the stems that they hold, a stem that few of them hold counting most. */
 function scoreByStems(sentences: Sentence[], stems: Iterable<string>): number[] {
-  const held = sentences.map(({ label, text }) => contentStems(`${label} ${text}`));
+  const held = sentences.map(({ label, text }) =>
+    contentStems(`${label} ${text.replace(ADDRESS, '')}`),
+  );
   const worths = [...stems].map(
     (stem) => [stem, 1 + 1 / held.filter((each) => each.has(stem)).length] as const,
   );

@@ -25,7 +25,7 @@ export interface Hit {
   passages: TextRange[];
 }
 
-const statesIt = (hit: Hit) => Math.max(hit.sentenceCoverage, hit.titleCoverage) >= STATES_IT;
+const statesIt = (hit: Hit) => hit.sentenceCoverage >= STATES_IT;
 
 /** Of the notes that state what was asked, the newest leads. */
 function newestFirst(hits: Hit[]): Hit[] {

@@ -12,7 +12,7 @@ const WEIGHTS = { note: 0.6, title: 0.6, pair: 0.3, sentence: 0.3, expected: 0.8
 
 interface ScoredPassage extends Candidate {
   score: number;
-  /** The share of the question's need that its best sentence meets. */
+  /** The share of the question's need that its title or a sentence meets, along with an answer. */
   sentenceCoverage: number;
 }
 
@@ -60,6 +60,7 @@ export function createScorer(terms: WeighedTerm[], passagesANote: number, expect
     // A note named for the subject goes before one that only links to it.
     const titleScore = total(title.all, 'worth') / (1 + title.others / 2);
     const shared = WEIGHTS.note * noteScore + WEIGHTS.title * titleScore;
+    const titleCoverage = total(title.all, 'need');
     let inNote = title.all;
     const passages = candidates.map((candidate): ScoredPassage => {
       const { id, words } = candidate;
@@ -73,16 +74,16 @@ export function createScorer(terms: WeighedTerm[], passagesANote: number, expect
         words.length / USUAL_PASSAGE_LENGTH,
         PASSAGE_SATURATION,
       );
-      let [together, sentenceCoverage] = [0, 0];
+      let [together, sentenceCoverage] = [0, expected ? 0 : titleCoverage];
       for (const { bits, hasExpected } of sentences) {
         const weight = WEIGHTS.sentence + (hasExpected ? WEIGHTS.expected : 0);
         together = Math.max(together, weight * total(bits | title.all, 'worth'));
         if (expected && !hasExpected) continue;
-        sentenceCoverage = Math.max(sentenceCoverage, total(bits, 'need'));
+        sentenceCoverage = Math.max(sentenceCoverage, titleCoverage, total(bits, 'need'));
       }
       const score = own + together + WEIGHTS.pair * pairWorth(pairs) + shared;
       return { ...candidate, score: score / scale, sentenceCoverage };
     });
-    return { passages, coverage: total(inNote, 'need'), titleCoverage: total(title.all, 'need') };
+    return { passages, coverage: total(inNote, 'need'), titleCoverage };
   };
 }
