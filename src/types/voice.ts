@@ -1,11 +1,13 @@
 import type { Hypothesis, RecognitionRequest } from './listen';
 import type { Failure } from './result';
 
+export type DictationRequest = Omit<RecognitionRequest, 'path'>;
+
 /** The on-device recogniser, given the microphone. */
 export interface Dictation {
   /** Resolves once the recogniser is free again, which it may decide by itself at a pause. */
   listen(
-    request: Omit<RecognitionRequest, 'path'>,
+    request: DictationRequest,
     onHypothesis: (hypothesis: Hypothesis) => void,
     signal: AbortSignal,
   ): Promise<'done' | 'failed'>;

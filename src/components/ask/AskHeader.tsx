@@ -19,14 +19,14 @@ export function AskHeader({ mood, onClear }: Props) {
   const { data: unread = 0 } = useLive(['unread'], ({ ask }) => ask.countUnread());
   const usual = onClear ? 'From your notes' : 'Answers come from your notes';
   const status = unread > 0 ? `${counted(unread, 'note')} still to read` : usual;
-  const controls = onClear && (
+  const controls = (onClear || mood === 'listening') && (
     <>
       <IconButton
         label={isMuted ? 'Speak answers aloud' : 'Mute spoken answers'}
         icon={isMuted ? 'volume-mute-outline' : 'volume-medium-outline'}
         onPress={() => voice.isMuted.set(!isMuted)}
       />
-      <IconButton label="New conversation" icon="create-outline" onPress={onClear} />
+      {onClear && <IconButton label="New conversation" icon="create-outline" onPress={onClear} />}
     </>
   );
   return (
@@ -34,7 +34,7 @@ export function AskHeader({ mood, onClear }: Props) {
       title="Ask"
       status={useIsSubscribed() ? status : 'Read-only'}
       mood={mood}
-      trailing={controls}
+      trailing={controls || undefined}
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { Device } from '@/types/device';
+import type { DictationRequest } from '@/types/voice';
 import { createUtterances } from '../listen/utterances';
 
 const FIRST_WORD_MS = 8000;
@@ -10,7 +11,7 @@ const LAST_WORDS_MS = 2000;
 /** Listens until the speaker has finished. */
 export function startDictation(
   { dictation, clock }: Device,
-  language: string,
+  request: DictationRequest,
   onWords: (words: string) => void,
   cancelled: AbortSignal,
 ) {
@@ -31,7 +32,7 @@ export function startDictation(
   cancelled.addEventListener('abort', abort);
   const ended = dictation
     .listen(
-      { language, hints: [] },
+      request,
       (hypothesis) => {
         const before = utterances.text();
         utterances.add(hypothesis);

@@ -50,10 +50,11 @@ export function createVoice({ device, settings, wipeSteps }: Core, { listen }: {
   }
 
   async function hear(signal: AbortSignal) {
+    const request = { language: listen.language.getState(), hints: await listen.hints() };
     if (signal.aborted) return CANCELLED;
     state.setState({ phase: 'listening' });
     const onWords = (words: string) => state.setState({ words });
-    const dictation = startDictation(device, listen.language.getState(), onWords, signal);
+    const dictation = startDictation(device, request, onWords, signal);
     finish = dictation.finish;
     const outcome = await dictation.ended;
     if (signal.aborted) return CANCELLED;
