@@ -13,10 +13,11 @@ export const askRequests: Requests = {
   async ask({ assistant }, request) {
     const { text, answer } = carriedOut(await assistant.ask(textOf(request)));
     return {
-      outcome: answer?.outcome,
+      outcome: answer?.outcome ?? 'answered',
       text,
-      sources: answer?.sources.map(({ note, quote }) => ({ path: note.path, quote: quote.text })),
-      retrieved: answer?.retrieved.map(({ path }) => path),
+      sources:
+        answer?.sources.map(({ note, quote }) => ({ path: note.path, quote: quote.text })) ?? [],
+      retrieved: answer?.retrieved.map(({ path }) => path) ?? [],
     };
   },
 

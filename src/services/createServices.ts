@@ -28,7 +28,7 @@ export async function createServices(device: Device) {
   const spending = createSpending(core);
   const ask = createAsk(core, { meetings, names });
   const familiar = {
-    commands: [calendar.command, calendar.agenda, spending.command],
+    commands: [calendar.command],
     lookUps: [calendar.agenda, spending.command],
   };
   const assistant = createAssistant(core, { ask, listen, ...familiar });

@@ -25,9 +25,25 @@ const LISTEN_WORDS = {
 
 type Handler = (text: string, options: SayOptions) => Promise<Reply>;
 
+interface Uses {
+  ask: Ask;
+  listen: Listen;
+  commands: Command[];
+  /** Questions that code answers, such as a sum of spending. They only read. */
+  lookUps: Command[];
+}
+
+async function firstReply(commands: Command[], text: string, options: SayOptions) {
+  for (const command of commands) {
+    const reply = await command(text, options);
+    if (reply) return reply;
+  }
+  return null;
+}
+
 export function createAssistant(
   core: Core,
-  { ask, listen, commands }: { ask: Ask; listen: Listen; commands: Command[] },
+  { ask, listen, commands, lookUps }: Uses,
 ): Assistant & { conversation: Conversation } {
   const readRequest = createRequestReader(ENGLISH);
   const keepFact = createFactKeeper(core);
@@ -45,16 +61,11 @@ export function createAssistant(
       }
     };
 
-  async function tryCommands(text: string, options: SayOptions) {
-    for (const command of commands) {
-      const reply = await command(text, options);
-      if (reply) return reply;
-    }
-    return null;
-  }
-
-  const question: Handler = async (text, options) =>
-    text ? ask.answer(text, options) : refusal('ask', BLANK);
+  const question: Handler = async (text, options) => {
+    if (!text) return refusal('ask', BLANK);
+    const lookedUp = options.aboutNoteId ? null : await firstReply(lookUps, text, options);
+    return lookedUp ?? ask.answer(text, options);
+  };
 
   const remember: Assistant['remember'] = guarded('remember', async (text, options) => {
     const request = readRequest(text);
@@ -63,7 +74,7 @@ export function createAssistant(
     }
     if (!request.fact)
       return { did: 'remember', text: 'What should I remember?', resume: remember };
-    const reply = await tryCommands(text, options);
+    const reply = await firstReply(commands, text, options);
     return reply?.did === 'remind' ? reply : keepFact(request.fact, options);
   });
 
@@ -74,7 +85,7 @@ export function createAssistant(
     if (request.action === 'remember' && !request.soundsLikeQuestion) {
       return remember(text, options);
     }
-    const commanded = await tryCommands(text, options);
+    const commanded = await firstReply(commands, text, options);
     if (commanded) return commanded;
     if (previous?.resume && request.action === 'other') {
       const resumed = await previous.resume(text, options);

@@ -104,6 +104,7 @@ test('reminders and spending come before facts and questions', async () => {
   const phone = await phoneWith();
   expect((await phone.say('Remember to call Ana tomorrow')).did).toBe('remind');
   expect((await phone.say('how much did I spend this week?')).did).toBe('spending');
+  expect((await phone.ask('how much did I spend this week?')).did).toBe('spending');
   expect((await phone.say('remember that how much I spend is private')).did).toBe('remember');
 });
 
