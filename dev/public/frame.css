@@ -20,7 +20,6 @@ body {
   display: flex;
   align-items: center;
   justify-content: center;
-  gap: 40px;
   color: var(--text);
   background: #1c1a24;
   font:
@@ -66,6 +65,9 @@ body {
 }
 
 @media (min-width: 840px) {
+  body {
+    gap: 40px;
+  }
   #phone,
   #panel {
     height: min(844px, 100% - 40px);

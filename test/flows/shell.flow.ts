@@ -24,3 +24,9 @@ test('every tab opens on the sample library with no serious access fault', async
     await app.expectAccessible();
   }
 });
+
+test('on a narrow window the app has the whole width', async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 640 });
+  await app.start();
+  expect(await app.phone.boundingBox()).toEqual({ x: 0, y: 0, width: 320, height: 640 });
+});
