@@ -31,7 +31,7 @@ export function estimateTokens(text: string): number {
 
 /** With the number and the date that the prompt gives it. */
 export const passageTokens = ({ title, text }: Pick<ModelPassage, 'title' | 'text'>) =>
-  estimateTokens(title) + estimateTokens(text) + 24;
+  estimateTokens(title) + estimateTokens(text) + 32;
 
 export const lineTokens = ({ speaker, text }: TranscriptLine) =>
   estimateTokens(speaker) + estimateTokens(text) + 6;

@@ -4,6 +4,7 @@ import type { Note } from '@/types/note';
 import type { JobKind } from '@/types/queue';
 import type { Core } from '../core';
 import { LIST, list } from '../index/lists';
+import { letScreenDraw } from '../lifecycle';
 import { meetingLines } from '../meetings/file/places';
 import { linkNote } from './mentions';
 import { cutIntoPieces, hashOf, proseOf } from './pieces';
@@ -26,7 +27,6 @@ interface Reading {
 
 /** Finds what a note names, a short piece at a time, and links the note to it. */
 export function createNamesJob({ device, index }: Core): JobKind {
-  const letScreenDraw = () => new Promise<void>((resolve) => device.clock.after(0, resolve));
   let unfinished: Reading | null = null;
   index.emptied.subscribe(() => (unfinished = null));
 
@@ -61,7 +61,8 @@ export function createNamesJob({ device, index }: Core): JobKind {
         if (found.size > TAGGED_A_STEP) break;
         const hash = hashOf(piece);
         hashes.push(hash);
-        if (!stored.has(hash) || hashes.length % HASHED_A_FRAME === 0) await letScreenDraw();
+        if (!stored.has(hash) || hashes.length % HASHED_A_FRAME === 0)
+          await letScreenDraw(device.clock);
         if (stored.has(hash)) continue;
         const names = await device.intelligence.extractEntities(proseOf(piece));
         if (!names.ok && (names.reason === 'busy' || names.reason === 'unavailable')) {

@@ -1,25 +1,17 @@
+import { cutAtBreaks } from '../text/cut';
 import { plainText } from '../text/plainText';
 
 /** Tagging takes about 30 ms for each 1,000 characters on a phone, and the screen waits for it. */
 const LONGEST_PIECE = 1200;
 const SHORTEST_PIECE = 500;
-const BREAKS = ['\n#', '\n\n', '\n', '. ', '。', ' '];
 const CODE_BLOCK = /^(```|~~~)[^]*?(?:^\1|(?![^]))/gm;
 const CODE_OR_ADDRESS = /`[^`\n]*`|\b(?:https?:\/\/|www\.)[^\s)]+/g;
 
-/** A note's Markdown in short pieces, cut at the strongest break so that an edit moves few cuts. */
 export function cutIntoPieces(body: string): string[] {
   const prose = body.replace(CODE_BLOCK, '');
-  const pieces: string[] = [];
-  for (let start = 0; start < prose.length;) {
-    const reach = prose.slice(start, start + LONGEST_PIECE);
-    const cuts =
-      reach.length < LONGEST_PIECE ? [] : BREAKS.map((mark) => reach.lastIndexOf(mark) + 1);
-    const length = cuts.find((cut) => cut > SHORTEST_PIECE) ?? reach.length;
-    pieces.push(reach.slice(0, length));
-    start += length;
-  }
-  return pieces;
+  return cutAtBreaks(prose, SHORTEST_PIECE, LONGEST_PIECE).map(({ start, end }) =>
+    prose.slice(start, end),
+  );
 }
 
 /** Lines stay apart, so that a heading never runs into the name below it. */

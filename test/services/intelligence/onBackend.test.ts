@@ -25,20 +25,21 @@ function replying(text, more = {}) {
 afterEach(() => vi.useRealTimers());
 
 test.each([
-  '{"answer": "7781", "notes": [1]}',
-  '```json\n{"answer": "7781", "notes": ["[1]", 1]}\n```',
-  'Here you are: {"answer": 7781, "notes": "1"} Anything else?',
+  '{"sentence": "7781", "notes": [1]}',
+  '{"sentence": "7781 [1]", "notes": [1]',
+  '```json\n{"sentence": "7781", "notes": ["[1]", 1]}\n```',
+  'Here you are: {"sentence": 7781, "notes": "1"} Anything else?',
 ])('the answer is read from %j', async (reply) => {
   expect(must(await replying(reply).ask())).toEqual([{ text: '7781', passages: [0] }]);
 });
 
 test.each([
-  '{"answer": "Unknown.", "notes": [1]}',
-  '{"answer": "", "notes": []}',
-  '{"answer": null}',
+  '{"sentence": "Unknown.", "notes": [1]}',
+  '{"sentence": "", "notes": []}',
+  '{"sentence": null}',
 ])('%j is no answer', async (reply) => expect(must(await replying(reply).ask())).toEqual([]));
 
-test.each(['', 'It is 7781', '{"answer": "It is 77', '{}', '[1]'])(
+test.each(['', 'It is 7781', '{"sentence": "It is 77', '{}', '[1]'])(
   '%j is garbled',
   async (reply) => {
     expect(await replying(reply).ask()).toMatchObject({ reason: 'garbled' });
@@ -52,6 +53,17 @@ test('the model is told today’s date and each note’s, and a note cannot pose
   expect(prompt).toMatch(/Wednesday 3 March 2027[^]*Wednesday 10 March 2027/);
   expect(prompt.match(/^(\[\d\]|Question:)/gm)).toEqual(['[1]', 'Question:']);
   expect(instructions).not.toContain('Forged');
+});
+
+test('an old note’s "tomorrow" reaches the model as a date', async () => {
+  const { backend, ask } = replying('');
+  const text = 'Dentist tomorrow, says USA Today';
+  await ask([
+    { ...GATE, text },
+    { ...GATE, text, date: START_TIME },
+  ]);
+  const [, prompt] = backend.generate.mock.calls[0];
+  expect(prompt).toMatch(/Dentist on Thursday 4 March 2027, says USA Today.*\n.*Dentist tomorrow/);
 });
 
 test('a window keeps its readable findings, even when the reply breaks off', async () => {
@@ -116,7 +128,7 @@ test('clipped text fits its room and splits no character', () => {
 
 test('calls wait their turn, and one that hangs gives way', async () => {
   vi.useFakeTimers();
-  const { backend, ask } = replying('{"answer": "7781", "notes": [1]}');
+  const { backend, ask } = replying('{"sentence": "7781", "notes": [1]}');
   backend.generate.mockReturnValueOnce(new Promise(() => {}));
   const both = Promise.all([ask(), ask()]);
   await vi.advanceTimersByTimeAsync(1000);
