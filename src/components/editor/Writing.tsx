@@ -102,7 +102,6 @@ const styles = StyleSheet.create({
     ...NOTE_TEXT,
     flex: 1,
     padding: space.lg,
-    paddingTop: space.lg,
     textAlignVertical: 'top',
   },
   foot: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm },

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { GraphContents, Sky } from '@/types/graph';
 import type { Watchable } from '@/types/signal';
 import type { Core } from '../core';
+import { letScreenDraw } from '../lifecycle';
 import type { Names } from '../names';
 import { coalesce } from '../serial';
 import { loadContents } from './contents';
@@ -32,7 +33,7 @@ export function createGraph(core: Core, { names }: { names: Names }) {
     points: [],
   });
   const sky = createStore<Sky | null>(() => null);
-  const letScreenDraw = () => new Promise<void>((resolve) => core.device.clock.after(0, resolve));
+  const pause = () => letScreenDraw(core.device.clock);
   let wanted: GraphContents | null = null;
 
   const arrangeWanted = coalesce(async () => {
@@ -47,7 +48,7 @@ export function createGraph(core: Core, { names }: { names: Names }) {
     const hasChanged = shape !== before.shape || points.length < keys.length;
     const edgeCount = contents.edges.length;
     if (hasChanged && keys.length > 0) {
-      points = await settle(contents, known, Math.abs(edgeCount - before.edgeCount), letScreenDraw);
+      points = await settle(contents, known, Math.abs(edgeCount - before.edgeCount), pause);
     }
     if (!wanted) return;
     sky.setState({ ...contents, points: intoUnitBall(points) }, true);
