@@ -76,6 +76,17 @@ describe('checking', () => {
     expect(findings).toMatchObject([{ type }]);
   });
 
+  test.each([
+    ['We haven’t decided on the logo.', 'We haven’t decided on the logo.', ['keyPoint']],
+    ['We still need to decide on the blue logo.', 'Use the blue logo', []],
+    ['No decision on the logo yet. We decided to raise prices.', 'Raise prices', ['decision']],
+    ['We never agreed on a logo, but the blue logo it is.', 'Use the blue logo', ['decision']],
+    ['We decided not to change the logo.', 'Do not change the logo', ['decision']],
+  ])('from “%s”, the decision “%s” is listed as %j', (said, text, types) => {
+    const { findings } = check(spoken([said]), [{ type: 'decision', text, line: 0 }]);
+    expect(findings.map(({ type }) => type)).toEqual(types);
+  });
+
   test('an invented title or sentence of the summary is dropped', () => {
     const written = {
       title: 'Quarterly roadmap',

@@ -13,7 +13,7 @@ import {
   termsOf,
   wordsOf,
 } from './terms';
-import { COMMITMENT, NEGATIONS, OPPOSITES } from './vocabulary';
+import { COMMITMENT, NEGATIONS, OPPOSITES, UNDECIDED } from './vocabulary';
 import type { Line, Window } from './windows';
 
 /** An item may draw on this many lines either side of its own. */
@@ -79,6 +79,13 @@ function saysTheOpposite(text: string, line: HeardLine, near: HeardLine[], langu
   return deniedTerms(line.text, language).some((term) => terms.has(term) && timesSaid(term) === 1);
 }
 
+function leavesOpen({ text }: HeardLine, terms: Set<string>, language: string): boolean {
+  const clauses = sentencesOf(text).flatMap((sentence) => sentence.split(/ but |, so /));
+  // Of two that fit as well, the later has the last word.
+  const closest = maxBy(clauses.reverse(), (clause) => shareIn(terms, termsOf(clause, language)));
+  return UNDECIDED.test(closest ?? '');
+}
+
 function ownerAndDue(
   { owner = '', due = '' }: Finding,
   line: HeardLine,
@@ -115,6 +122,9 @@ function checkFinding(finding: Finding, heard: HeardLine[], language: string): C
   if (inventsFacts(text, near, heard, language)) return [];
   if (saysTheOpposite(text, best.line, near, language)) return [];
   const checked = { type: finding.type, text, startMs: segment.startMs };
+  if (finding.type === 'decision' && leavesOpen(best.line, terms, language)) {
+    return UNDECIDED.test(text) ? { ...checked, type: 'keyPoint' } : [];
+  }
   if (finding.type !== 'action') return checked;
   const action = { ...checked, ...ownerAndDue(finding, best.line, near, language) };
   const stranger = termsOf(action.owner ? '' : (finding.owner ?? ''), language);

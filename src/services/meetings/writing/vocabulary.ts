@@ -28,6 +28,10 @@ export const REJECTING =
 export const COMMITMENT =
   /['’]ll\b|\b(?:will|shall|must|should|gonna|(?:going|needs?|ha(?:s|ve)|got|supposed|remember|forget|agreed|promised?) to|(?:can|could|would) (?:you|someone)|I can|let(?: me|['’]s)|please|make sure|action|task|homework|assign\w*|responsible|tomorrow|next (?:week|time)|(?:by|before|for) \w+day)\b/i;
 
+/** How people say that a matter is still open. */
+export const UNDECIDED =
+  /(?:n['’]t|\bnot|\bnever|\bnothing|\bnobody|\bcannot)(?: (?:yet|really|quite|even|is|was|has|been))* (?:decided?|agreed?|settled?|chosen|made (?:a|any|the) decision)\b|\b(?:(?:needs?|ha(?:ve|s)|yet|still) to (?:be )?|(?:will|ll) )(?:decided?|agreed?|settled?)\b|\bno (?:final )?(?:decision|agreement)\b|\bundecided\b/i;
+
 export const OPPOSITES = [
   [/\b(?:rais|increas|ris[ei])/i, /\b(?:lower|decreas|reduc|cut)/i],
   [/\b(?:buy|bought)/i, /\b(?:sell|sold)/i],
