@@ -31,8 +31,9 @@ function createRequests({ keep, clock, newId }: BaseStandIns) {
     forget: async (id: string) => stored.setState(omit(stored.getState(), [id]), true),
 
     /** As an intent or a tile does. Null when the app does not answer in time. */
-    send: (request: SentRequest, id = newId()) =>
+    send: (request: SentRequest) =>
       new Promise<HandsFreeReply | null>((resolve) => {
+        const id = newId();
         const json = JSON.stringify({ ...request, at: clock.now() });
         if (STORED_ACTIONS.includes(request.action)) stored.setState({ [id]: json });
         else passing.set(id, json);
