@@ -18,6 +18,9 @@ export interface Phrasebook {
   questionOpeners: string[];
   /** Besides question words, what turns "remember…" into a question. */
   reminiscing: string[];
+  /** A few words after an article, with none of these verbs, name a thing and state nothing. */
+  articles: string[];
+  verbs: string[];
   /** First words that are safe to give a capital. Any other might be a password. */
   sentenceOpeners: string[];
 }
@@ -50,6 +53,13 @@ export function createRequestReader(book: Phrasebook): (text: string) => Request
   const reminiscing = opening(anyOf([...book.questionWords, ...book.reminiscing]));
   const sentenceOpener = opening(`${anyOf(book.sentenceOpeners)}[\\s'’]`);
   const thanks = new RegExp(`,\\s+${anyOf(book.thanks)}${PAUSE}*$`, 'iu');
+  const bareThing = opening(
+    `${anyOf(book.articles)}(?: (?!${anyOf(book.verbs)})[\\p{L}-]+){1,3}\\W*$`,
+  );
+  const afterthought = new RegExp(
+    `[,.] (?:${anyOf(book.courtesies)} )?${anyOf(commands.remember)}(?: ${anyOf(book.connectives)})?[.!]?$`,
+    'iu',
+  );
   const whole = (phrases: string[]) =>
     opening(`${anyOf(phrases)}(?:${PAUSE}+${anyOf(book.recorded)})*${PAUSE}*$`);
   const wholePhrases = (['startListening', 'stopListening', 'cancel'] as const).map(
@@ -58,9 +68,12 @@ export function createRequestReader(book: Phrasebook): (text: string) => Request
 
   return (text) => {
     const words = text.replace(leadIn, '');
-    const isAsked = words.endsWith('?') && !request.test(text.slice(0, -words.length));
+    const isRequest = request.test(text.slice(0, -words.length));
+    const isAsked = words.endsWith('?') && !isRequest;
     const command = remember.exec(words)?.[0];
     if (command === undefined) {
+      const before = words.replace(afterthought, '');
+      if (before !== words) return { action: 'remember', fact: before, soundsLikeQuestion: false };
       const action = wholePhrases.find(([, pattern]) => pattern.test(words))?.[0];
       return { action: action ?? (isAsked || asking.test(words) ? 'question' : 'other') };
     }
@@ -71,7 +84,10 @@ export function createRequestReader(book: Phrasebook): (text: string) => Request
     return {
       action: 'remember',
       fact: sentenceOpener.test(fact) ? fact.charAt(0).toUpperCase() + fact.slice(1) : fact,
-      soundsLikeQuestion: !!fact && !isIntroduced && (isAsked || reminiscing.test(rest)),
+      soundsLikeQuestion:
+        !!fact &&
+        !isIntroduced &&
+        (isAsked || reminiscing.test(rest) || (isRequest && bareThing.test(rest))),
     };
   };
 }

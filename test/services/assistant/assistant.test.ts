@@ -14,6 +14,10 @@ test.each([
   ['dont forget the spare key is with Tom', KEY],
   ['Can you remember that the spare key is with Tom?', KEY],
   ['OK, make a note: the spare key is with Tom', KEY],
+  ['Hey Siri, write down that the spare key is with Tom', KEY],
+  ['I need to remember that the spare key is with Tom', KEY],
+  ['can you remember the spare key is with Tom', KEY],
+  ['The spare key is with Tom, remember that', KEY],
   ['Remember this: the spare key is with Tom', KEY],
   ['remember the spare key is with Tom, please', KEY],
   [
@@ -40,6 +44,7 @@ test('words that only look like commands are questions', async () => {
     'Remember that time we went to Porto',
     'Remember the gate code?',
     'can you remember what Tom said',
+    'can you remember the wifi password?',
     'remembered passwords',
     'remind me what the gate code is',
     'how do I stop recording?',
