@@ -36,7 +36,7 @@ export function Welcome({ isListening, aboutNoteId, onAsk }: Props) {
       <View style={styles.middle}>
         <Beacon mood={isListening ? 'listening' : 'resting'} size={size.beaconSmall + space.xxl} />
         <AppText variant="heading" centered>
-          Ask about anything you kept
+          Ask about {aboutNoteId ? 'this note' : 'anything you kept'}
         </AppText>
         <AppText color={colors.textSoft} centered style={styles.message}>
           Every answer shows its source. Start with “remember” to keep a fact.

@@ -104,3 +104,8 @@ export const PRESENT_TENSE =
 export const ASKS_FOR_ALL = /\b(?:what do (?:i|we|you) (?:know|have)|everything|all) about\b/i;
 /** Sorts of recording that a title is likely to name. */
 export const TITLED_SORT = /\b(?:lecture|class)\b/i;
+export const GREETING =
+  /^(?:\W*(?:hey|hi|hello|ok|okay|siri|starkept)\b)+|\b(?:thanks|thank you)\W*$/gi;
+/** "What is the alarm code": a thing, and which one. Some first words say nothing of which. */
+export const ASKS_FOR_ONE =
+  /(?:\bis|\bwas|['’]s) (?:the|my|our) (?!(?:new|old|current|latest|last|right|full|exact) )(\p{L}+) (\p{L}+)\W*$/iu;

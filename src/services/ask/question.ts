@@ -15,6 +15,8 @@ const QUOTED = /[“"][^”"]*[”"]/g;
 const LIGHT_STEMS = new Set(english.LIGHT_WORDS.map(stemOf));
 
 export interface Term {
+  /** Folded, as it was put. */
+  word: string;
   stem: string;
   /** Folded words to search for. */
   forms: string[];
@@ -49,7 +51,7 @@ function termsOf(text: string, subject: Set<string>): Term[] {
       const isName = names.has(word);
       const isSubject = subject.has(stem) || english.STOP_WORDS.has(word);
       const weight = LIGHT_STEMS.has(stem) && !isName ? LIGHT_WEIGHT : 1;
-      return { stem, forms: formsOf(word), weight, isName, isSubject };
+      return { word, stem, forms: formsOf(word), weight, isName, isSubject };
     });
   return uniqBy(terms, ({ stem }) => stem).slice(0, MOST_TERMS);
 }
@@ -66,7 +68,7 @@ export function readQuestion(text: string, now: number): Question {
   const sections = english.SECTION_PHRASES.filter(([phrase]) => has(undated, phrase));
   const without = (words: string, phrases: RegExp[]) =>
     joinPrefixes(phrases.reduce((left, phrase) => left.replace(phrase, ' '), words));
-  const unsaid = [english.ASKS_FOR_ALL, english.LATEST, english.NOTING];
+  const unsaid = [english.GREETING, english.ASKS_FOR_ALL, english.LATEST, english.NOTING];
   const framing = [...kinds, ...sections].map(([phrase]) => phrase);
   const dateless = contentStems(without(undated, []));
   const unframed = contentStems(

@@ -11,6 +11,7 @@ import { contentStems, stemOf } from './words';
 
 const FOLDED_WORD = new RegExp(`[${FOLDED_LETTERS}]+`, 'g');
 const ADDRESS = /https?:\S+/g;
+const TABLE_RULE = /^\s*\|[ :]*--/;
 const LONGEST_QUOTE = 360;
 const FEW_WORDS = 4;
 const LEAD_IN = 80;
@@ -19,7 +20,9 @@ const NUMBER_WORTH = 3;
 
 /** Marks the words with these stems and these values, as one run where little stands between. */
 function mark(text: string, stems: Set<string>, values: Set<string>): MarkedText {
-  const ranges: TextRange[] = numbersIn(text).filter(({ value }) => values.has(value));
+  const ranges: TextRange[] = numbersIn(text)
+    .filter(({ value }) => values.has(value))
+    .map(({ start, end }) => ({ start, end: end + text.slice(end).search(/[^a-z%]|$/i) }));
   for (const { 0: word, index } of foldText(text).matchAll(FOLDED_WORD)) {
     if (STOP_WORDS.has(word) || !stems.has(stemOf(word))) continue;
     const end = unfoldOffset(text, index + word.length, 'end');
@@ -29,7 +32,7 @@ function mark(text: string, stems: Set<string>, values: Set<string>): MarkedText
   for (const { start, end } of ranges.sort((a, b) => a.start - b.start)) {
     const last = marks.at(-1);
     const between = text.slice(last?.end, start);
-    if (last && !/[.,;:]/.test(between) && contentStems(between).size === 0) {
+    if (last && !/[.,;:] /.test(between) && contentStems(between).size === 0) {
       last.end = Math.max(last.end, end);
     } else marks.push({ start, end });
   }
@@ -101,8 +104,9 @@ export function bestSentenceOf(found: Found, terms: Term[]): Source {
   const stems = new Set(terms.map(({ stem }) => stem));
   const scores = scoreByStems(sentences, stems);
   // A heading or a question that matches only leads up to the answer.
-  const leadsOn = ({ text, start }: Sentence) =>
+  const leadsOn = ({ text, start, end }: Sentence) =>
     note.body[start] === '#' ||
+    TABLE_RULE.test(note.body.slice(end, end + LEAD_IN)) ||
     /[?:？：]$/.test(text) ||
     [...contentStems(text)].every((stem) => stems.has(stem)) ||
     (text === note.title && !/\d|(?:\S+ ){4}/.test(text));

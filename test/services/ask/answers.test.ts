@@ -155,6 +155,13 @@ test('every suggested question has an answer', async () => {
   }
 });
 
+test('a greeting is no part of the question', async () => {
+  const phone = await phoneWith(['My passport is in the hall']);
+  expect(
+    (await phone.say('Hey, can you tell me where my passport is please?')).titles,
+  ).toHaveLength(1);
+});
+
 test('a slip in a long word is forgiven', async () => {
   const phone = await phoneWith(['The password is otter52']);
   expect((await phone.ask('what is the pasword')).titles).toEqual(['The password is otter52']);

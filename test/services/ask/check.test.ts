@@ -78,3 +78,10 @@ test('the question may supply a name, but not the answer', async () => {
     await check('the password is moonlight', 'The password is sunshine.', 'what is the password'),
   ).toBe('ungrounded');
 });
+
+test('one code is not given for another', async () => {
+  const gate = (question) => check('Gate code\nIt is 7781', 'It is 7781.', question);
+  expect(await gate('what is the alarm code?')).toBe('another subject');
+  expect(await gate('what’s my gate code')).toBeNull();
+  expect(await gate('what is the new code')).toBeNull();
+});

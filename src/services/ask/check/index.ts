@@ -1,5 +1,7 @@
 import type { Claim, ModelPassage } from '@/types/intelligence';
-import { contentStems } from '../words';
+import { foldedWords, foldText } from '../../text/fold';
+import { ASKS_FOR_ONE, STOP_WORDS } from '../english';
+import { contentStems, joinPrefixes, stemOf } from '../words';
 import { withoutKnownDates } from './dates';
 import { unsupportedCodes, unsupportedNames } from './names';
 import { unsupportedNumbers } from './numbers';
@@ -18,6 +20,14 @@ function isGrounded(claim: string, source: string, question: string): boolean {
   const telling = added.length > 0 ? added : stems;
   const grounded = telling.filter((stem) => held.has(stem)).length;
   return grounded > 0 && grounded >= telling.length * LEAST_GROUNDED;
+}
+
+/** Asked for the alarm code, a small model gives the gate code if that is the only code it sees. */
+function isOfAnother(source: string, question: string): boolean {
+  const [which, thing] = foldedWords(ASKS_FOR_ONE.exec(question)?.slice(1).join(' ') ?? '');
+  if (!which || !thing || contentStems(joinPrefixes(source)).has(stemOf(which))) return false;
+  const mentions = [...foldText(source).matchAll(new RegExp(`(?:([a-z]+) )?\\b${thing}\\b`, 'g'))];
+  return mentions.length > 0 && mentions.every(([, before]) => before && !STOP_WORDS.has(before));
 }
 
 /** Why a claim of the model's must not be shown, or null if it stands in the passages that it cites. */
@@ -41,6 +51,7 @@ export async function faultOf(
   ];
   const invented = figure ?? (await unsupportedNames(rest, evidence))[0];
   if (invented) return `invented: ${invented}`;
+  if (isOfAnother(source, question)) return 'another subject';
 
   const addsFigure = rest !== text || unsupportedNumbers(rest, question).length > 0;
   return addsFigure || isGrounded(text, source, question) ? null : 'ungrounded';

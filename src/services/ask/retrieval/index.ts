@@ -36,10 +36,14 @@ export async function retrieve(
     ...(similar ? matchesOf(similar) : []),
   ]);
 
+  const meaningOf = similar && weighMeaning(question, similar, byKeywords, candidates);
+  const believed = candidates.filter(
+    ({ id }) => byKeywords.includes(id) || meaningOf?.(id).likeness,
+  );
+
   const expected = EXPECTED_WORDS.find(([asking]) => asking.test(question.text))?.[1];
   const scoreWords = createScorer(terms, passagesANote, expected);
-  const notes = Object.values(groupBy(candidates, ({ key }) => key)).map(scoreWords);
-  const meaningOf = similar && weighMeaning(question, similar, byKeywords, candidates);
+  const notes = Object.values(groupBy(believed, ({ key }) => key)).map(scoreWords);
   const topScore = Math.max(...notes.flatMap(({ passages }) => passages.map(({ score }) => score)));
   const weight = 1 + MEANING_WHEN_WORDS_FAIL * Math.max(0, 1 - topScore);
 

@@ -45,7 +45,7 @@ async function mend(index: Index, term: Term): Promise<Term> {
   const spellings = respellings(term.forms[0] ?? '');
   const place = spellings.length && (await firstHeld(index, [anyForm(term), ...spellings]));
   const mended = spellings[place - 1];
-  return mended ? { ...term, stem: stemOf(mended), forms: formsOf(mended) } : term;
+  return mended ? { ...term, word: mended, stem: stemOf(mended), forms: formsOf(mended) } : term;
 }
 
 export async function weighTerms(index: Index, typed: Term[]) {

@@ -5,6 +5,8 @@ import { stemOf } from '../words';
 import { KIN_LENGTH } from './keywords';
 
 const WORD_OR_MARK = new RegExp(`[${FOLDED_LETTERS}]+|[.!?](?!\\S)|\\n`, 'g');
+/** "Books" has the stem of "booking", and is less likely to be meant. */
+const OTHER_FORM_WEIGHT = 0.6;
 const KIN_WEIGHT = 0.2;
 
 /** What a word is to a question: the place of its term, or one of these. */
@@ -46,7 +48,7 @@ export function createMatcher(terms: Term[], expected?: RegExp) {
       if (role === STOP) continue;
       if (role === OTHER) others++;
       if (role >= 0) {
-        (counts[role] as number)++;
+        (counts[role] as number) += word === terms[role]?.word ? 1 : OTHER_FORM_WEIGHT;
         bits |= 1 << role;
         if (last >= 0 && role === last + 1) pairs |= 1 << last;
       } else if (role === FULL_STOP) {

@@ -13,6 +13,7 @@ const MOST_MATCHES = 16;
 const LEAST_SAMPLE = 20;
 const LEAST_DEVIATIONS = 3;
 const LEAST_MARGIN = 0.2;
+const LEAST_SPREAD = 0.05;
 const WITNESSES = 5;
 /** Likeness beyond shared words that is still only noise. */
 const NOISE = 0.1;
@@ -71,7 +72,8 @@ export function weighMeaning(
   const insight = mean(matches.slice(0, WITNESSES).map(({ beyondWords }) => beyondWords)) / NOISE;
   // and it must tell the best keyword matches from chance.
   const witnesses = byKeywords.slice(0, WITNESSES).flatMap((id) => byPassage.get(id) ?? []);
-  const agreement = luckiest === Infinity ? 0 : (mean(witnesses) - usual) / spread;
+  const agreement =
+    luckiest === Infinity ? 0 : (mean(witnesses) - usual) / Math.max(spread, LEAST_SPREAD);
   const trust = clamp(insight - 1, 0, 1) * clamp(agreement - 1, 0, 1) || 0;
 
   return (id: number) => {
