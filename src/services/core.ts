@@ -2,6 +2,7 @@ import type { Device } from '@/types/device';
 import type { Draft, Links, Notes, NotesFolder } from '@/types/library';
 import type { Note } from '@/types/note';
 import type { Index, Indexer, Queue } from '@/types/queue';
+import { watchActivity, type Activity } from './activity';
 import { openIndex } from './index/openIndex';
 import { openCatalog } from './notes/catalog';
 import { openDraft } from './notes/draft';
@@ -24,6 +25,7 @@ export interface Core {
   device: Device;
   settings: Settings;
   subscription: Subscription;
+  activity: Activity;
   index: Index;
   queue: Queue;
   folder: NotesFolder;
@@ -55,7 +57,8 @@ export async function createCore(device: Device): Promise<{ core: Core; launch()
   ]);
   const isSubscribed = subscription.isActive;
 
-  const parts = { device, index, catalog, inTurn: createSerial() };
+  const activity = watchActivity(device);
+  const parts = { device, activity, index, catalog, inTurn: createSerial() };
   const folder = createFolder(parts, settings);
   const shelf = { ...parts, vault: folder.vault };
   const writes = createWritePath(shelf, folder, isSubscribed);
@@ -70,7 +73,7 @@ export async function createCore(device: Device): Promise<{ core: Core; launch()
     retry: saving.retry,
     remove: createRemove(shelf, writes),
   };
-  const { queue, jobIndexer } = createQueue(device, index, notes);
+  const { queue, jobIndexer } = createQueue(parts, notes);
   [linkIndexer, jobIndexer].forEach(catalog.addIndexer);
 
   const chores: (() => Promise<unknown>)[] = [
@@ -86,7 +89,7 @@ export async function createCore(device: Device): Promise<{ core: Core; launch()
 
   const openDrafts = new Set<Draft>();
   const core: Core = {
-    ...{ device, settings, subscription, index, queue, folder, notes, inBackground },
+    ...{ device, settings, subscription, activity, index, queue, folder, notes, inBackground },
     links: createLinks(shelf, notes, folder),
     openDraft: (note) =>
       openDraft({ device, notes, saving, renamer, isSubscribed, openDrafts }, note),
@@ -101,6 +104,7 @@ export async function createCore(device: Device): Promise<{ core: Core; launch()
       do {
         await Promise.all(unfinished);
         await folder.scanned();
+        await activity.nextLull();
         await queue.drained();
       } while (unfinished.size > 0);
     },

@@ -60,6 +60,21 @@ describe('the queue', () => {
     expect(ran).toEqual(['question', 'awaited', 'awaited', 'indexing', 'indexing']);
   });
 
+  it('holds indexing until the user has stopped typing', async () => {
+    const phone = await startPhone();
+    const { queue, activity } = phone.services;
+    queue.register(job('i', async () => 'done'));
+    activity.noteInput();
+    await phone.save('A');
+    await phone.pass(900);
+    activity.noteInput();
+    await phone.pass(900);
+    expect(await queue.countWaiting('i')).toBe(1);
+    await phone.pass(100);
+    await phone.settle();
+    expect(await queue.countWaiting('i')).toBe(0);
+  });
+
   it('marks a failure in the file, and Retry runs the job again', async () => {
     const phone = await startPhone();
     const { queue, notes } = phone.services;

@@ -125,6 +125,7 @@ export async function scanVault(
   let done = 0;
   for (const batch of inBatches(stale)) {
     report({ done, total: stale.length });
+    if (done > 0) await shelf.activity.nextLull();
     await inTurn(() => ingest(shelf, batch, scan));
     done += batch.length;
   }

@@ -1,10 +1,10 @@
 import { omit } from 'es-toolkit/object';
 import { createStore } from 'zustand/vanilla';
-import type { BaseDevice } from '@/types/device';
 import type { Notes } from '@/types/library';
 import type { Note } from '@/types/note';
-import type { Index, JobContext, JobKind, JobOutcome, JobProgress, Queue } from '@/types/queue';
+import type { JobContext, JobKind, JobOutcome, JobProgress, Queue } from '@/types/queue';
 import { onComingToFront } from '../lifecycle';
+import type { Shelf } from '../notes/shelf';
 import { coalesce } from '../serial';
 import { storageFailure } from '../storageFailure';
 import { createJobTable } from './jobTable';
@@ -23,7 +23,10 @@ interface Worker {
   postponed: number[];
 }
 
-export function createQueue({ clock, lifecycle }: BaseDevice, index: Index, notes: Notes) {
+export function createQueue(
+  { device: { clock, lifecycle }, activity, index }: Pick<Shelf, 'device' | 'activity' | 'index'>,
+  notes: Notes,
+) {
   const kinds: JobKind[] = [];
   /** The worker that ran last stands last, so the kinds of a lane take turns. */
   let workers: Worker[] = [];
@@ -91,7 +94,9 @@ export function createQueue({ clock, lifecycle }: BaseDevice, index: Index, note
   let wakeCount = 0;
   async function runNext(): Promise<boolean> {
     const inLane = (lane: JobKind['lane']) => workers.filter(({ kind }) => kind.lane === lane);
-    for (const worker of [...inLane('awaited'), ...inLane('indexing')]) {
+    const lull = activity.nextLull();
+    void lull?.then(nudge);
+    for (const worker of [...inLane('awaited'), ...(lull ? [] : inLane('indexing'))]) {
       if (worker.resting) continue;
       try {
         const note = await table.next(worker.kind.name, worker.postponed);
