@@ -1,13 +1,13 @@
 import { isEqual } from 'es-toolkit/predicate';
 import type { NoteEdit } from '@/types/library';
-import { changeHead, splitFile } from './frontMatter';
+import { changeHead, lineEndOf, splitFile } from './frontMatter';
 import { asBody, withUnixLineEnds } from './noteFile';
 
 const linesOf = (text: string): string[] => text.match(/[^\r\n]*(?:\r\n?|\n)|[^\r\n]+/g) ?? [];
 
 /** Gives edited text the line ends of the original, line by line where they were mixed. */
 export function restoreLineEnds(original: string, edited: string, fallback = '\n'): string {
-  const usual = /\r\n?|\n/.exec(original)?.[0] ?? fallback;
+  const usual = lineEndOf(original) ?? fallback;
   if (usual === '\n' && !original.includes('\r')) return edited;
   const before = linesOf(original);
   const after = linesOf(edited);
@@ -35,7 +35,7 @@ export function applyEdit(text: string, { body, fields = {} }: NoteEdit): string
   let head = changes.length > 0 ? changeHead(file.head, Object.fromEntries(changes)) : file.head;
   const oldBody = text.slice(file.head.length);
   if (body === undefined) return head + oldBody;
-  const lineEnd = head.includes('\r\n') ? '\r\n' : '\n';
-  if (body && /[^\n\uFEFF]$/.test(head)) head += lineEnd;
+  const lineEnd = lineEndOf(head) ?? '\n';
+  if (body && /[^\r\n\uFEFF]$/.test(head)) head += lineEnd;
   return head + restoreLineEnds(oldBody, asBody(body), lineEnd);
 }

@@ -2,7 +2,10 @@ import { isPlainObject } from 'es-toolkit/predicate';
 import { parseDocument, stringify } from 'yaml';
 import type { NoteFields } from '@/types/note';
 
-const HEAD = /^(\uFEFF?---[ \t]*\r?\n)((?:[^\n]*\n)*?)((?:---|\.\.\.)[ \t]*(?:\r?\n|$))/;
+const LINE_END = String.raw`(?:\r?\n|\r(?!\n))`;
+const HEAD = new RegExp(
+  String.raw`^(\uFEFF?---[ \t]*${LINE_END})((?:[^\r\n]*${LINE_END})*?)((?:---|\.\.\.)[ \t]*(?:${LINE_END}|$))`,
+);
 /** Bounds the search for a closing fence in a long note that opens with a rule. */
 const MAX_HEAD_LENGTH = 64_000;
 const UNFOLDED = { lineWidth: 0 };
@@ -13,9 +16,19 @@ export interface SplitFile {
   fields: NoteFields;
 }
 
+export const lineEndOf = (text: string) => /\r\n?|\n/.exec(text)?.[0];
+
+/** Errors stay plain, since dressing up each of many would read the whole text again. */
+const parseYaml = (yaml: string) =>
+  parseDocument(yaml.replace(/\r(?!\n)/g, '\n'), {
+    uniqueKeys: false,
+    prettyErrors: false,
+    logLevel: 'silent',
+  });
+
 /** Null for prose between two rules, which belongs to the body. Broken YAML has no fields. */
 function readFields(yaml: string): NoteFields | null {
-  const document = parseDocument(yaml, { uniqueKeys: false, logLevel: 'silent' });
+  const document = parseYaml(yaml);
   if (document.errors.length > 0) return /^\s*[^\s:]+:/.test(yaml) ? {} : null;
   try {
     const value: unknown = document.toJS();
@@ -39,12 +52,12 @@ export const newHead = (fields: NoteFields) => `---\n${stringify(fields, UNFOLDE
 /** Sets and removes keys, keeping the comments, order and quoting of the others. */
 export function changeHead(head: string, changes: NoteFields): string {
   return head.replace(HEAD, (_, opening: string, yaml: string, closing: string) => {
-    const document = parseDocument(yaml, { uniqueKeys: false });
+    const document = parseYaml(yaml);
     for (const [key, value] of Object.entries(changes)) {
       if (value === undefined) document.delete(key);
       else document.set(key, value);
     }
-    const lineEnd = opening.endsWith('\r\n') ? '\r\n' : '\n';
+    const lineEnd = lineEndOf(opening) ?? '\n';
     return opening + document.toString(UNFOLDED).replace(/\r?\n/g, lineEnd) + closing;
   });
 }

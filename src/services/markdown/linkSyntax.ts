@@ -4,7 +4,7 @@ import { comparable, folderOf, withoutExtension } from './paths';
 
 /** Code comes first, so that what looks like a link inside it is passed over. */
 const CODE_OR_LINK =
-  /(```|~~~)[^]*?(?:\1|$)|`[^`\n]+`|\[\[([^[\]|#\n]+?)(?:(?:#|\\?\|)[^[\]\n]*)?\]\]|\]\((<[^<>#\n]+|[^()#\s]+)[^()\n]*\)/g;
+  /(```|~~~)[^]*?(?:\1|$)|`[^`\n]+`|\[\[([^[\]|#\n]+?)(?:(?:#|\\?\|)[^[\]\n]*)?\]\]|\]\((<[^<>#\n]+(?=[>#])|[^()#\s]+(?=[)#\s]))[^()\n]*\)/g;
 
 export interface LinkMention extends TextRange {
   /** The file that it names, without heading or alias. The range covers just this. */
@@ -34,12 +34,13 @@ export function findLinks(text: string): LinkMention[] {
 /** The text with these links pointing at the same folder's file of another name. */
 export function retargetLinks(text: string, links: LinkMention[], name: string): string {
   const escaped = name.replace(/[ %()]/g, (mark) => `%${mark.charCodeAt(0).toString(16)}`);
-  return links.reduceRight((mended, { start, end, style }) => {
+  const upToEach = links.map(({ start, end, style }, place) => {
     const old = text.slice(start, end).trim();
     const extension = old.slice(withoutExtension(old).length);
     const target = folderOf(old) + (style === 'markdown' ? escaped : name) + extension;
-    return mended.slice(0, start) + target + mended.slice(end);
-  }, text);
+    return text.slice(links[place - 1]?.end, start) + target;
+  });
+  return upToEach.join('') + text.slice(links.at(-1)?.end);
 }
 
 function withoutDotSegments(path: string): string {

@@ -7,8 +7,10 @@ import { nameOf } from './paths';
 export const MAX_NOTE_BYTES = 5 * 1024 * 1024;
 const MAX_TITLE_LENGTH = 120;
 const SNIPPET_LENGTH = 140;
-const FIRST_LINE = /^\s*(.*)/;
-const HEADING = /^#{1,6}\s/;
+/** Passes over what has no words to give: pasted front matter, a rule, a fence, a bare `#`. */
+const TITLE_LINE =
+  /^[\s\u200b]*(?:---\n\w+:(?:.*\n){1,50}?---\n\s*)?(?:(?:#+|[-*_]{3,}|```\w*)[ \t]*\n\s*){0,4}(.*)/;
+const OPENS_WITH_HEADING = /^\s*#{1,6}[ \t]+\S/;
 
 /** Ids name media folders, so they hold nothing that a path would read. */
 export const isNoteId = (id: unknown): id is string =>
@@ -32,11 +34,9 @@ export const withUnixLineEnds = (text: string) => text.replace(/\r\n?/g, '\n');
 /** Typed or shared text as a note's body holds it. */
 export const asBody = (text: string) => withUnixLineEnds(text).replaceAll('\0', '');
 
-const firstLineOf = (body: string) => FIRST_LINE.exec(body)?.[1] ?? '';
-
 export function titleOf(body: string): string {
-  const line = firstLineOf(body).replace(/^#+\s*|\s#+\s*$/g, '');
-  return clip(plainText(line.slice(0, MAX_TITLE_LENGTH * 8)), MAX_TITLE_LENGTH);
+  const line = TITLE_LINE.exec(body)?.[1]?.slice(0, MAX_TITLE_LENGTH * 8) ?? '';
+  return clip(plainText(line.replace(/^#+\s*|\s#+\s*$/g, '')), MAX_TITLE_LENGTH);
 }
 
 function readDate(value: unknown): number | null {
@@ -47,11 +47,11 @@ function readDate(value: unknown): number | null {
   return Number.isNaN(time) ? null : time;
 }
 
-const opensWithTitle = (body: string, ours: boolean) => ours || HEADING.test(firstLineOf(body));
+const opensWithTitle = (body: string, ours: boolean) => ours || OPENS_WITH_HEADING.test(body);
 
 /** The body without the line that gave the title. */
 export const textAfterTitle = ({ body, ours }: { body: string; ours: boolean }) =>
-  opensWithTitle(body, ours) ? body.replace(FIRST_LINE, '') : body;
+  opensWithTitle(body, ours) ? body.replace(TITLE_LINE, '') : body;
 
 export function parseNoteFile(path: string, text: string): NoteFile {
   const { head, fields } = splitFile(text);

@@ -3,6 +3,8 @@ const EXTENSION = /\.(md|markdown)$/i;
 const MAX_NAME_BYTES = 180;
 /** Illegal on some file system that a vault may sync to, or inside a wiki link. */
 const ILLEGAL = /[\0-\x1f\x7f<>:"/\\|?*#^[\]]|\p{Cs}/gu;
+/** Pasted text brings these, and a name that holds one cannot be typed. */
+const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const RESERVED_ON_WINDOWS = /^(con|prn|aux|nul|com\d|lpt\d)(?=$|\.)/i;
 
 export const isNotePath = (path: string) => EXTENSION.test(path);
@@ -19,7 +21,8 @@ export const comparable = (name: string) => name.normalize('NFC').toLowerCase();
 
 export function fileNameFor(title: string): string {
   const encoder = new TextEncoder();
-  const characters = [...title.normalize('NFC').replace(ILLEGAL, ' ').replace(/\s+/g, ' ')];
+  const legal = title.normalize('NFC').replace(INVISIBLE, '').replace(ILLEGAL, ' ');
+  const characters = [...legal.replace(/\s+/g, ' ')];
   // Apple's file systems may store a name decomposed, which is longer.
   const bytes = (text: string) => encoder.encode(text.normalize('NFD')).length;
   let excess = bytes(characters.join('')) - MAX_NAME_BYTES;

@@ -5,6 +5,8 @@ import { plainText } from './plainText';
 /** Short enough that the match shows in a one-line row on the smallest phone. */
 const LEAD_IN = 18;
 const SNIPPET_LENGTH = 160;
+/** Placing a mark reads the text from its start. */
+const MOST_MARKS = 100;
 
 /** Finds, in folded text, words that start with any of these phrases of folded words. */
 export function phrasePattern(phrases: readonly (readonly string[])[]): RegExp {
@@ -22,6 +24,7 @@ export function markMatches(text: string, pattern: RegExp): MarkedText {
       start: unfoldOffset(text, index, 'start'),
       end: unfoldOffset(text, index + match.length, 'end'),
     });
+    if (marks.length === MOST_MARKS) break;
   }
   return { text, marks };
 }

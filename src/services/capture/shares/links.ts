@@ -20,9 +20,14 @@ export const hostOf = (url: unknown) => (typeof url === 'string' && PARTS.exec(u
 
 /** The sentence's own full stop or closing bracket is no part of the address. */
 function trimmed(address: string): string {
-  const bare = address.replace(/[.,;:!?'’]+$/, '');
-  const isUnopened = /\)$/.test(bare) && bare.split(')').length > bare.split('(').length;
-  return isUnopened ? trimmed(bare.slice(0, -1)) : bare;
+  let unopened = address.split(')').length - address.split('(').length;
+  let end = address.length;
+  for (; end > 0; end--) {
+    const last = address.charAt(end - 1);
+    if (last === ')' && unopened > 0) unopened--;
+    else if (!/[.,;:!?'’]/.test(last)) break;
+  }
+  return address.slice(0, end);
 }
 
 /** Nothing is fetched, so a bare address is named from its own words. */
