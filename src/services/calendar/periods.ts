@@ -20,6 +20,7 @@ type Unit = keyof typeof STARTS;
 const UNIT = Object.keys(STARTS).join('|');
 const DAY = String.raw`\d\d?(?:st|nd|rd|th)?`;
 const DATE = String.raw`(?:(?:the )?${DAY} (?:of )?${MONTH}|${MONTH} (?:the )?${DAY})(?:,? \d{4})?|\d{4}-\d\d-\d\d`;
+const UNTIL = '(?:and|to|until|through)';
 const POINT = String.raw`${DATE}|${MONTH}(?: \d{4})?|(?:last )?${FULL_WEEKDAY}|today|yesterday|(?:last|this) (?:${UNIT})|\d{4}`;
 
 /** The calendar day, week, month or year that lies `shift` of them from `time`. Weeks start on Monday. */
@@ -64,8 +65,16 @@ function between(from = '', to = '', now: number): Period | null {
 
 const RULES: Rule<Period, number>[] = [
   [
-    phrase`\b(?:between|from) (${POINT}) (?:and|to|until) (${POINT})\b`,
+    phrase`\b(?:between|from) (${POINT}) ${UNTIL} (${POINT})\b`,
     ([from, to], now) => between(from, to, now),
+  ],
+  [
+    phrase`\b(?:between|from) (?:the )?(${DAY}) ${UNTIL} (?:the )?(${DAY}) ((?:of )?${MONTH}(?: \d{4})?)\b`,
+    ([from, to, month], now) => between(`${from} ${month}`, `${to} ${month}`, now),
+  ],
+  [
+    phrase`\b(?:between|from) (${MONTH}) (${DAY}) ${UNTIL} (?:the )?(${DAY}(?:,? \d{4})?)\b`,
+    ([month, from, to], now) => between(`${month} ${from}`, `${month} ${to}`, now),
   ],
   [phrase`\bsince (${POINT})\b`, ([from], now) => between(from, 'today', now)],
   [
@@ -102,6 +111,14 @@ const RULES: Rule<Period, number>[] = [
       ...spanOf(unit as Unit, now, count === 'a' ? -1 : -Number(count)),
       label,
     }),
+  ],
+  [
+    phrase`\b(?:(?:in|during) )?(this|last) quarter\b(?! of)(?:['’]s)?`,
+    ([which], now) => {
+      const shift = -(new Date(now).getMonth() % 3) - (which === 'last' ? 3 : 0);
+      const { end } = spanOf('month', now, shift + 2);
+      return { ...spanOf('month', now, shift), end, label: `${which} quarter` };
+    },
   ],
   [phrase`\bday before yesterday\b`, (_, now) => onDay(addDays(now, -2))],
   [

@@ -1,23 +1,26 @@
 import { formatISO } from 'date-fns/formatISO';
 import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
+import { omitBy } from 'es-toolkit/object';
 import { z } from 'zod';
 import { REPEATS, type Reminder, type ReminderInput } from '@/types/calendar';
 import type { NewNote, NoteEdit } from '@/types/library';
 import type { FieldChanges, Note } from '@/types/note';
 import { fail, succeed, type Result } from '@/types/result';
 import { toMarkup } from '../text/toMarkup';
-import { dayOf } from './occurrences';
+import { readWrittenDate } from '../text/writtenDate';
+import { dayOf, DEFAULT_HOUR } from './occurrences';
 import { writtenTiming } from './wording';
 
 /** A daily habit would otherwise outgrow the front matter. */
 const MAX_DONE_DAYS = 400;
+const MAX_DATE_LENGTH = 100;
 const TIMING_LINE = /^(?:Due|Takes place) (?:on|every) .* at \d\d:\d\d(?:, from .* \d{4})?\.$/m;
 
+/** Obsidian users write a date as a link to its daily note. */
 const time = z
   .string()
-  .regex(/^\d{4}-\d\d-\d\d/)
-  .transform((text) => parseISO(text.length === 10 ? `${text}T09:00` : text).getTime())
+  .max(MAX_DATE_LENGTH)
+  .transform((text) => readWrittenDate(text.replace(/\[\[|\]\]/g, '').trim(), DEFAULT_HOUR))
   .pipe(z.number());
 const oneOf = <const Word extends string>(words: readonly Word[]) =>
   z.string().toLowerCase().pipe(z.enum(words));
@@ -26,7 +29,7 @@ const fieldsSchema = z.object({
   dueAt: time,
   repeat: oneOf(REPEATS).nullish(),
   state: oneOf(['pending', 'done', 'snoozed']).nullish(),
-  doneOn: z.array(z.iso.date()).nullish(),
+  doneOn: z.preprocess((days) => [days ?? []].flat(), z.array(z.iso.date())),
   snoozedUntil: time.nullish(),
   snoozedFor: z.iso.date().nullish(),
 });
@@ -39,7 +42,7 @@ export function readReminder(
 ): Result<Reminder> {
   if (note.fields.id !== note.id)
     return fail('copy', `This file is a copy of another ${note.kind}.`);
-  const parsed = fieldsSchema.safeParse(note.fields);
+  const parsed = fieldsSchema.safeParse(omitBy(note.fields, (value) => value === ''));
   if (!parsed.success) {
     const field = String(parsed.error.issues[0]?.path[0]);
     return fail('field', `“${field}” in this file’s properties is missing or cannot be read.`);
@@ -52,7 +55,7 @@ export function readReminder(
     dueAt,
     repeat: repeat ?? 'none',
     isDone: state === 'done',
-    doneOn: doneOn ?? [],
+    doneOn,
     snooze: state === 'snoozed' && until ? { day: snoozedFor ?? dayOf(dueAt), until } : null,
   });
 }

@@ -9,9 +9,12 @@ import { oneLine } from '../text/toMarkup';
 import { moneyText } from './money';
 import { sumPurchases } from './purchaseTable';
 
+const ALL_TIME = '(?:in )?total|altogether|overall|(?:of |in )?all time|in all|ever';
+
 const PHRASES = {
-  question: phrase`${POLITELY}(?:(?:tell me|remind me|show me),? )*(?:(?:how much(?: money)?|what) (?:(?:did|have) (?:I|we)|(?:I|we)(?:['’]ve| have)?) (?:been )?(?:spen[dt]|spending|(pay|paid))|(?:(?:what|how much)(?:['’]s| is| was) )?(?:my (?:total )?|total )spending)\b(.*)$`,
-  filler: /\b(?:in total|altogether|overall|so far|in all|please)\b|[?!,]|\.$/gi,
+  question: phrase`${POLITELY}(?:(?:tell me|remind me|show(?: me)?|do you know),? )*(?:(?:how much(?: money)?|what) (?:(?:did|have) (?:I|we)|(?:I|we)(?:['’]ve| have)?) (?:been )?(?:spen[dt]|spending|(pay|paid))|(?:(?:what|how much)(?:['’]s| is| was| are| were) )?(?:(?:my|our) (?:total )?|(?:the )?total )(?:spending|spend|expenses))\b(.*)$`,
+  allTime: phrase`\b(?:${ALL_TIME})\b`,
+  filler: new RegExp(String.raw`\b(?:${ALL_TIME}|so far|please)\b|[?!,]|\.$`, 'gi'),
   merchant: /^(at|in|with|on|to|for) (?:the )?(.*[\p{L}\p{N}].*)$/iu,
 };
 
@@ -30,7 +33,8 @@ export function createSpendingCommand({ device, index, folder, subscription }: C
 
     // A half-built index would give a wrong sum.
     await folder.scanned();
-    const asked = period ?? (merchant ? null : findPeriod('this month', now));
+    const isAllTime = merchant || PHRASES.allTime.test(details);
+    const asked = period ?? (isAllTime ? null : findPeriod('this month', now));
     const span = { start: asked?.start ?? 0, end: Math.min(asked?.end ?? Infinity, now + 1) };
     const totals = await sumPurchases(index, span, merchant);
     const scope = [merchant && `at ${merchant}`, asked?.label ?? 'so far']

@@ -24,6 +24,9 @@ const SIGNS = new Map(
 /** Away from home, these signs mean the first of their currencies. */
 const WORLD_SIGNS = ['$', '£', '¥'];
 
+/** Their decimals are out of use, so wallets print `Rp 15.000` and mean thousands. */
+const PAID_WHOLE = ['IDR', 'COP', 'HUF', 'TWD', 'PKR'];
+
 const decimalsOf = (currency: string) => lookUpCode(currency)?.digits ?? 2;
 
 /** `12.50`, as files and the driver give it. */
@@ -73,7 +76,8 @@ function readMinorUnits(figure: string, currency: string): Result<number, 'amoun
   const refuse = (why: string) => fail('amount', `The amount “${figure}” ${why}`);
   const decimals = decimalsOf(currency);
   const [, before = figure, point = '', after = ''] = /^(.*)([.,])(\d+)$/.exec(figure) ?? [];
-  const readsBothWays = /^[1-9]\d{0,2}[.,]\d{3}$/.test(figure) && decimals > 0;
+  const readsBothWays =
+    /^[1-9]\d{0,2}[.,]\d{3}$/.test(figure) && decimals > 0 && !PAID_WHOLE.includes(currency);
   if (readsBothWays && !(decimals === 3 && point === '.')) {
     return refuse(
       `is ambiguous. Write ${before}${after}, or give ${decimals} decimals after a point.`,
@@ -91,13 +95,23 @@ function readMinorUnits(figure: string, currency: string): Result<number, 'amoun
   return minor > 0 ? succeed(minor) : fail('amount', 'The amount must be more than zero.');
 }
 
+/** Also the price tags `12,-` and `12€50`, and Arabic and Persian figures. */
+const inPlainFigures = (amount: string) =>
+  amount
+    .normalize('NFKC')
+    .replace(/[’\u066c]/g, "'")
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace('\u066b', '.')
+    .replace(/(?<=\d)([.,])[-–]{1,2}(?!\d)/, (_, point: string) => `${point}00`)
+    .replace(/^(\d+)€(\d\d)$/, '$1.$2 €');
+
 /** Reads `12,50 €` or `$1,234.50`. `home` stands in for a missing currency and settles a shared sign. */
 export function readMoney(
   amount: string,
   currency: string,
   home: string | null,
 ): Result<Money, 'amount' | 'currency'> {
-  const text = amount.normalize('NFKC').replace(/’/g, "'");
+  const text = inPlainFigures(amount);
   if (!text) return fail('amount', 'The amount is missing. Write it like 12.50.');
   if (/^\D*[-−–(].*\d|\d\s*[-−–]$/.test(text))
     return fail('amount', 'The amount cannot be negative.');

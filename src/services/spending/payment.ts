@@ -1,31 +1,24 @@
-import { strict } from 'chrono-node/en';
-import { parseISO } from 'date-fns/parseISO';
 import { fail, succeed, type Result } from '@/types/result';
 import type { Payment, PaymentField, Purchase } from '@/types/spending';
+import { readWrittenDate } from '../text/writtenDate';
 import { readMoney } from './money';
 
 const FIELDS: PaymentField[] = ['amount', 'currency', 'date', 'merchant', 'card'];
 const MAX_FIELD_LENGTH = 200;
+/** Fewer than a float holds, so a computed 4.3500000000000005 is 4.35. */
+const SURE_DIGITS = 15;
 
-/** Dates as Shortcuts writes them: `10 Mar 2027 at 14:03`, `25/03/2027, 14:03`. */
-function readWrittenDate(text: string): number {
-  const [, first, second] = /^(\d\d?)[./-](\d\d?)[./-]/.exec(text)?.map(Number) ?? [];
-  const readsBothWays = first && second && first !== second && Math.max(first, second) <= 12;
-  const [found] = strict.parse(text);
-  const isWhole =
-    found?.text === text && found.start.isCertain('year') && found.start.isCertain('day');
-  return isWhole && !found.end && !readsBothWays ? found.date().getTime() : NaN;
-}
-
-function readDate(text: string): number {
-  if (/^\d{4}-\d\d-\d\d/.test(text)) {
-    const isIso = /^.{10}(?:[T ][\d:.]+(?:Z|[+-]\d\d(?::?\d\d)?)?)?$/.test(text);
-    return isIso ? parseISO(text).getTime() : NaN;
-  }
+function readDate(text: string): number | null {
   // Tasker and MacroDroid give Unix time, in seconds or milliseconds.
-  if (/^(\d{10}|\d{13})$/.test(text)) return Number(text.padEnd(13, '0'));
-  return readWrittenDate(text);
+  if (/^\d{10}(\.\d+)?$/.test(text)) return Math.round(Number(text) * 1000);
+  return /^\d{13}$/.test(text) ? Number(text) : readWrittenDate(text, 0);
 }
+
+const asText = (value: string | number) =>
+  typeof value === 'number'
+    ? String(Number(value.toPrecision(SURE_DIGITS)))
+    : // Wallets put direction marks and no-break spaces around their figures.
+      value.replace(/[\s\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]+/g, ' ').trim();
 
 /** The rules for a purchase, wherever it comes from. A failure's reason is the field at fault. */
 export function readPayment(
@@ -41,16 +34,13 @@ export function readPayment(
     if (String(value).length > MAX_FIELD_LENGTH) {
       return fail(field, `The ${field} is longer than ${MAX_FIELD_LENGTH} characters.`);
     }
-    // Wallets put direction marks and no-break spaces around their figures.
-    texts[field] = String(value)
-      .replace(/[\s\u200e\u200f]+/g, ' ')
-      .trim();
+    texts[field] = asText(value);
   }
 
   const money = readMoney(texts.amount, texts.currency, defaults.currency);
   if (!money.ok) return money;
   const paidAt = texts.date ? readDate(texts.date) : defaults.paidAt;
-  if (!(paidAt > 0)) {
+  if (paidAt === null || paidAt < 0) {
     return fail('date', `The date “${texts.date}” is not clear. Write it like 2027-03-25T14:30.`);
   }
   if (!texts.merchant) return fail('merchant', 'The merchant is missing. Say who was paid.');

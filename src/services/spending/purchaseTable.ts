@@ -2,6 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { Span } from '@/types/calendar';
 import type { Index, Indexer } from '@/types/queue';
 import type { Money, Purchase } from '@/types/spending';
+import { joinPrefixes } from '../ask/words';
 import { LIST, list } from '../index/lists';
 import { foldedWords } from '../text/fold';
 import { readPurchase } from './purchaseFile';
@@ -16,9 +17,14 @@ export interface Total extends Money {
   count: number;
 }
 
-/** Spaced so that a search matches whole words. "McDonalds" finds "McDonald’s". */
-const wordsOf = (merchant: string) =>
-  ['', ...foldedWords(merchant.replace(/['’]/g, '')), ''].join(' ');
+/**
+ * A name as it sounds, since the bank and the speaker spell it differently: "Tesco’s", "Cafe Nero",
+ * "Marks and Spencer", "the Coop". Spaced so that a search matches whole words.
+ */
+function wordsOf(merchant: string): string {
+  const words = foldedWords(joinPrefixes(merchant.replace(/['’]/g, '').replaceAll('&', ' and ')));
+  return ['', ...words, ''].join(' ').replace(/([a-z])(?=\1)|(?<=[a-z]{3})s(?= )/g, '');
+}
 
 export const purchaseIndexer: Indexer = {
   async add(sql, notes) {

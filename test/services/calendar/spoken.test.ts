@@ -202,6 +202,9 @@ it.each([
   ['in 2026', '26-01-01', '27-01-01'],
   ['on the 24th of December', '26-12-24', '26-12-25'],
   ['on February 14', '27-02-14', '27-02-15'],
+  ['from 1 to 5 March', '27-03-01', '27-03-06'],
+  ['between February 3 and 9', '27-02-03', '27-02-10'],
+  ['last quarter', '26-10-01', '27-01-01'],
   ['since Monday', '27-03-08', '27-03-11'],
   ['between 1 February and 3 March', '27-02-01', '27-03-04'],
 ])('finds the period "%s"', (words, start, end) => {

@@ -10,6 +10,12 @@ const read = (payment, currency = 'EUR') =>
 describe('a payment', () => {
   it.each([
     [{ amount: 12.5 }, '12.50 EUR'],
+    [{ amount: 0.1 + 0.2 }, '0.30 EUR'],
+    [{ amount: '12,- €' }, '12.00 EUR'],
+    [{ amount: 'Fr. 12.–' }, '12.00 CHF'],
+    [{ amount: '12€50' }, '12.50 EUR'],
+    [{ amount: '\u2067١٬٢٣٤٫٥٠\u2069' }, '1,234.50 EUR'],
+    [{ amount: 'Rp 15.000' }, '15,000.00 IDR'],
     [{ amount: '12,50\u00a0€' }, '12.50 EUR'],
     [{ amount: '$1,234.50' }, '1,234.50 USD'],
     [{ amount: '$4', currency: 'cad' }, '4.00 CAD'],
@@ -40,9 +46,17 @@ describe('a payment', () => {
     'Feb 25, 2027 at 2:03\u202fPM',
     '25/02/2027, 14:03',
     '25.02.2027, 14:03',
+    '2027-02-25 13:03:00 +0000',
+    '2027-02-25 02:03 PM',
+    '1803560580.0',
     1803560580,
   ])('reads the date %j', (date) =>
     expect(must(read({ date })).paidAt).toBe(Date.UTC(2027, 1, 25, 13, 3)),
+  );
+
+  it.each(['2027-03-10', '20270310', '10 March 2027', '10.03.2027'])(
+    'counts the bare date %j from the start of its day',
+    (date) => expect(must(read({ date })).paidAt).toBe(new Date(2027, 2, 10).getTime()),
   );
 
   it('is refused with the field named, and nothing is stored', async () => {
@@ -55,6 +69,8 @@ describe('a payment', () => {
         '€-3',
         '(3.00)',
         '3-',
+        '3,00-',
+        '-3,-',
         '',
         null,
         '0',
@@ -79,6 +95,7 @@ describe('a payment', () => {
         '2027-03-01T25:00',
         '2027-03-01 maybe',
         '03/04/2027',
+        '30.02.2027',
         '4 March',
         '12',
       ],
@@ -173,6 +190,9 @@ describe('on Wednesday 10 March 2027', () => {
       'You spent 0.20 EUR at McDonalds in March 2027, on 1 purchase.',
     ],
     ['How much did I spend?', 'You spent 5.30 EUR and 4.00 USD this month, on 4 purchases.'],
+    ['How much have I spent in total?', 'You spent 45.30 EUR and 4.00 USD so far, on 5 purchases.'],
+    ['What were my expenses last month?', 'You spent 40.00 EUR last month, on 1 purchase.'],
+    ['Show my spending today', 'You spent 0.20 EUR today, on 1 purchase.'],
     ['How much did I spend at Aldi?', 'No purchases are logged at Aldi so far.'],
     ['How much did I spend last year?', 'No purchases are logged last year.'],
   ])('%s', async (words, text) => {
@@ -185,5 +205,19 @@ describe('on Wednesday 10 March 2027', () => {
     'How much did we pay the plumber?',
   ])('leaves to the notes: %s', async (words) =>
     expect(await phone.services.spending.command(words, {})).toBeNull(),
+  );
+});
+
+it.each([
+  ['Marks & Spencer', 'Marks and Spencer'],
+  ['Caffè Nero', 'Cafe Nero'],
+  ['TESCO STORES 2041', 'Tesco’s'],
+  ['CO-OP GROUP', 'Coop'],
+])('finds %s when asked about %s', async (merchant, spoken) => {
+  const { spending, assistant } = (await startPhone()).services;
+  must(await spending.logPayment({ merchant, amount: 3 }));
+  must(await spending.logPayment({ merchant: 'Lidl', amount: 5 }));
+  expect((await assistant.say(`How much did I spend at ${spoken}?`)).text).toBe(
+    `You spent 3.00 EUR at ${spoken} so far, on 1 purchase.`,
   );
 });
