@@ -1,4 +1,5 @@
 import { maxBy, sortBy } from 'es-toolkit/array';
+import { mapValues } from 'es-toolkit/object';
 import { z } from 'zod';
 import { valueOf, type Requests } from './requests';
 
@@ -37,7 +38,9 @@ export const meetingsRequests: Requests = {
     return {
       path: note.path,
       summary: stage === 'needsModel' ? 'Needs on-device intelligence' : summary,
-      ...{ keyPoints, decisions, actions },
+      ...mapValues({ keyPoints, decisions, actions }, (items) =>
+        items.map(({ text, startMs }) => ({ text, startMs })),
+      ),
     };
   },
 };
