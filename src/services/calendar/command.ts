@@ -15,6 +15,7 @@ import {
   NEW_SUBJECT,
   REQUESTS,
   TASK_START,
+  TASKS_OWN_TIME,
   UNSUPPORTED_REPEAT,
 } from './spoken/requests';
 import { spokenTiming } from './wording';
@@ -69,14 +70,19 @@ export function createCalendarCommand(
   reminders: Reminders,
   schedule: Schedule,
 ): Command {
-  const whenIn = (words: string, now: number) => findWhen(words, now, device.locale().language);
+  const whenIn = (words: string, now: number, task?: string) =>
+    findWhen(words, now, device.locale().language, task);
   const timeOf = ({ saidAt }: SayOptions) => saidAt ?? device.clock.now();
 
   function understand(words: string, now: number): Pick<Request, 'title' | 'when'> {
     for (const { index } of words.matchAll(TASK_START)) {
-      const [leading, task] = [whenIn(words.slice(0, index), now), words.slice(index)];
-      if (leading?.hasDay && !tidy(leading.rest) && whenIn(task, now)?.hasDay)
-        return { when: leading, title: tidy(task) };
+      const task = words.slice(index);
+      const leading = whenIn(words.slice(0, index), now, task);
+      if (!leading || tidy(leading.rest)) continue;
+      // The task can only add what the opening left out: "at 5 to call mum tomorrow".
+      const more = whenIn(task.replace(TASKS_OWN_TIME, ''), now);
+      if (more && !(more.hasDay && leading.hasDay) && !(more.hasClock && leading.hasClock)) break;
+      return { when: leading, title: tidy(task) };
     }
     const when = whenIn(words, now);
     return { when, title: tidy(when?.rest ?? words) };

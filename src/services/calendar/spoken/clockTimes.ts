@@ -1,7 +1,7 @@
 import { MONTH, phrase, WEEKDAY } from './english';
-import type { Rule } from './utterance';
+import { openUtterance, type Rule, type Utterance } from './utterance';
 
-export interface ClockTime {
+interface ClockTime {
   hour: number;
   /** Negative in "quarter to". */
   minute: number;
@@ -47,7 +47,7 @@ const readPlain = ([hour, minute, meridiem]: (string | undefined)[]) =>
   read(hour, minute, meridiem);
 const THE_HOUR = String.raw`(\d\d?|${NAMED_HOUR})(?: o['’ ]?clock\b)?(?:(${MERIDIEM})|\b${NO_NOUN})`;
 
-export const CLOCK_RULES: Rule<ClockTime>[] = [
+const CLOCK_RULES: Rule<ClockTime>[] = [
   [
     phrase`\b(?:from|between) (\d\d?)(?::(\d\d))?(${MERIDIEM})? ?(?:to|until|till|and|[-–]) ?\d\d?(?::\d\d)?(?:${MERIDIEM}|\b${NO_NOUN})`,
     readPlain,
@@ -84,6 +84,29 @@ export const CLOCK_RULES: Rule<ClockTime>[] = [
   // The whole answer to "When?".
   [phrase`^(\d\d?)(?:[. ](\d\d))?(?= (?:today|tomorrow)\b|\.?$)`, readPlain],
 ];
+
+const exactly = (hour: number, minute = 0): ClockTime => ({ hour, minute, isCertain: true });
+
+const OCCASIONS: Rule<ClockTime, Date>[] = [
+  [phrase`\bend of (?:the )?day\b`, () => exactly(17)],
+  [phrase`\b(at|after) lunch\b${NO_NOUN}`, ([when]) => exactly(when === 'at' ? 12 : 14)],
+  [
+    phrase`\b(?:same|this) time(?= (?:tomorrow|next|on|in)\b)`,
+    (_, now) => exactly(now.getHours(), now.getMinutes()),
+  ],
+];
+
+const PART_OF_A_NAME = phrase`(?<=\b(?:the|an?|my|our|your|their) )\d\d?(?::\d\d(?: ?[ap]m)?| ?[ap]m)\b`;
+
+/** Takes the time out of the words. That of "the 7:42 train" is only mentioned, and stays in them. */
+export function takeClock(utterance: Utterance, now: number) {
+  const mentioned = openUtterance(utterance.setAside(PART_OF_A_NAME));
+  return {
+    stated:
+      utterance.takeFirst(CLOCK_RULES, undefined) ?? utterance.takeFirst(OCCASIONS, new Date(now)),
+    mentioned: mentioned.takeFirst(CLOCK_RULES, undefined),
+  };
+}
 
 /** The hours after the day's start that a time may mean, likeliest first. */
 export function likelyHours({ hour, isCertain }: ClockTime, part: DayPart | null): number[] {

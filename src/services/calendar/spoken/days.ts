@@ -73,8 +73,22 @@ const BEFORE_CHRONO: Rule<Date[], Date>[] = [
     phrase`\b(\d\d?)${NTH} (?:day |(?=(?:of )?\w+ month))${OF_MONTH}`,
     ([day, ...month], today) => dayOfEach(monthsMeant(today, month), Number(day)),
   ],
+  [phrase`\bend of (?:the|this) year\b`, (_, today) => everyYear(today, 11, 31)],
   [
-    phrase`\ba week (?:on|from) (${WEEKDAY})\b`,
+    phrase`\b(?:(start|beginning) |middle |mid[ -])${OF_MONTH}`,
+    ([isStart, ...month], today) => dayOfEach(monthsMeant(today, month), isStart ? 1 : 15),
+  ],
+  [
+    phrase`\b(?<!for )(a|\d\d?) weeks? (?:(?:on|from) (${WEEKDAY})|(today|tomorrow))\b`,
+    ([count, weekday, day], today) => {
+      const from = weekday
+        ? comingWeekday(today, weekdayNumber(weekday))
+        : addDays(today, day === 'today' ? 0 : 1);
+      return [addDays(from, 7 * (Number(count) || 1))];
+    },
+  ],
+  [
+    phrase`\b(${WEEKDAY}) week\b${NO_NOUN}`,
     ([weekday], today) => [addDays(comingWeekday(today, weekdayNumber(weekday)), 7)],
   ],
   [
@@ -125,7 +139,10 @@ const PLAIN_WORD = new RegExp(
 );
 
 /** The time has been taken already, so chrono-node must not swallow another: "John 3:16 tomorrow". */
-const OTHER_TIME = new RegExp(String.raw`\b(?:\d\d?:\d\d|\d\d? ?[ap]m|${DAY_PART})\b`, 'gi');
+const OTHER_TIME = new RegExp(
+  String.raw`\b(?:\d\d?:\d\d|(?<!^|\b(?:on|by) |\.)\d\d?\.\d\d(?!\.\d)|\d\d? ?[ap]m|${DAY_PART})\b`,
+  'gi',
+);
 
 const hide = (words: string) => '_'.repeat(words.length);
 

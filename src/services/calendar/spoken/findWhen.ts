@@ -1,20 +1,13 @@
-import { millisecondsInHour, millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import { addDays } from 'date-fns/addDays';
 import { isSameDay } from 'date-fns/isSameDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import type { Repeat } from '@/types/calendar';
 import { DEFAULT_HOUR } from '../occurrences';
-import {
-  CLOCK_RULES,
-  DAY_PART,
-  DAY_PARTS,
-  likelyHours,
-  NO_NOUN,
-  type ClockTime,
-  type DayPart,
-} from './clockTimes';
+import { DAY_PART, DAY_PARTS, likelyHours, NO_NOUN, takeClock, type DayPart } from './clockTimes';
 import { takeDays } from './days';
 import { FULL_WEEKDAY, MONTH, phrase, WEEKDAY } from './english';
+import { inPlainWords } from './idioms';
+import { DELAY_RULES, NOTICE } from './lengths';
 import { openUtterance, TAKEN, type Rule } from './utterance';
 
 export interface When {
@@ -23,6 +16,8 @@ export interface When {
   repeat: Repeat;
   /** False for a bare time such as "at 5". */
   hasDay: boolean;
+  /** False for "tomorrow" and "tonight". */
+  hasClock: boolean;
   /** The words that were not about time. */
   rest: string;
 }
@@ -38,7 +33,10 @@ const MISREAD = phrase`\b\d\d?(?:st|nd|rd|th)? (?:of )?(?!may\b)${MONTH}\b|\b${M
 const OTHER_ZONE = new RegExp(`${TAKEN} (?:UTC|GMT|BST|CES?T|[ECMP][SD]T)\\b`);
 
 const REPEAT_RULES: Rule<Repeat>[] = [
-  [phrase`\b(?:every|each) ?day\b|\b(?:every|each)(?= (?:${DAY_PART})\b)`, () => 'daily'],
+  [
+    phrase`\b(?:every|each) day\b|\beveryday\b${NO_NOUN}|\b(?:every|each)(?= (?:${DAY_PART})\b)`,
+    () => 'daily',
+  ],
   [phrase`\b(?:every|each|once a) week\b|\b(?:every|each)(?= ${WEEKDAY}\b)`, () => 'weekly'],
   [phrase`\b(?:of )?(?:every|each|once a) month\b`, () => 'monthly'],
   [phrase`(?<=(?:^|\bon )${FULL_WEEKDAY})s\b`, () => 'weekly'],
@@ -47,35 +45,6 @@ const REPEAT_RULES: Rule<Repeat>[] = [
     phrase`\b(daily|weekly|monthly)\b(?= ?(?:$|[^\w ])| (?:at|on|to|from|starting)\b)`,
     ([word]) => word as Repeat,
   ],
-];
-
-const UNIT_MS: Record<string, number> = {
-  h: millisecondsInHour,
-  m: millisecondsInMinute,
-  s: millisecondsInSecond,
-};
-const AMOUNTS: Record<string, number> = {
-  'half an': 0.5,
-  'a half': 0.5,
-  'a quarter of an': 0.25,
-  'quarter of an': 0.25,
-  'a couple of': 2,
-  'a few': 3,
-  an: 1,
-  a: 1,
-};
-const LENGTH = String.raw`(${Object.keys(AMOUNTS).join('|')}|\d{1,4}(?:\.\d+)?)( and a half)?(?: |(?<=\d))(h(?:ou)?rs?|h|min(?:ute)?s?|sec(?:ond)?s)\b(?:( and a half)| (?:and )?(\d\d?) min(?:ute)?s?\b)?`;
-
-function readLength([amount = '', half, unit = '', laterHalf, minutes]: (string | undefined)[]) {
-  const count = (AMOUNTS[amount] ?? Number(amount)) + (half || laterHalf ? 0.5 : 0);
-  return count * (UNIT_MS[unit.charAt(0)] ?? 0) + Number(minutes ?? 0) * millisecondsInMinute;
-}
-
-/** Elapsed time, which chrono-node would count on the wall clock and so get wrong at a clock change. */
-const DELAY_RULES: Rule<number>[] = [
-  [phrase`\b(?:in|after|within) (?:about )?${LENGTH}(?: from now|['’]?s? time)?`, readLength],
-  [phrase`\b${LENGTH} (?:from now|later)\b`, readLength],
-  [phrase`^(?:right )?now\W*$|\bright now\b`, () => 0],
 ];
 
 const PART_RULES: Rule<{ part: DayPart; isToday: boolean }>[] = [
@@ -89,23 +58,26 @@ const PART_RULES: Rule<{ part: DayPart; isToday: boolean }>[] = [
   ],
 ];
 
-const END_OF_DAY: Rule<ClockTime> = [
-  phrase`\bend of (?:the )?day\b`,
-  () => ({ hour: 17, minute: 0, isCertain: true }),
-];
-
 const timeOn = (day: Date, hour: number, minute = 0) => new Date(day).setHours(hour, minute, 0, 0);
 
-/** The next moment that some English words name, in the phone's time zone. */
-export function findWhen(text: string, now: number, language: string): When | null {
-  const utterance = openUtterance(text);
+/** The next moment that some English words name, in the phone's time zone. `task` may settle a bare hour. */
+export function findWhen(text: string, now: number, language: string, task = ''): When | null {
+  const utterance = openUtterance(inPlainWords(text));
   const repeat = utterance.takeFirst(REPEAT_RULES, undefined) ?? 'none';
   const delay = utterance.takeFirst(DELAY_RULES, undefined);
   if (delay !== null)
-    return { dueAt: now + Math.round(delay), repeat, hasDay: true, rest: utterance.rest() };
+    return {
+      dueAt: now + Math.round(delay),
+      repeat,
+      hasDay: true,
+      hasClock: true,
+      rest: utterance.rest(),
+    };
 
-  const clock = utterance.takeFirst([...CLOCK_RULES, END_OF_DAY], undefined);
+  const notice = utterance.takeFirst([NOTICE], undefined) ?? 0;
+  const { stated, mentioned } = takeClock(utterance, now);
   const { part = null, isToday } = utterance.takeFirst(PART_RULES, undefined) ?? {};
+  const clock = stated ?? (part ? null : mentioned);
   const today = startOfDay(now);
   const named = isToday ? [today] : takeDays(utterance, now, language);
   const rest = utterance.rest();
@@ -117,12 +89,12 @@ export function findWhen(text: string, now: number, language: string): When | nu
 
   const days = named ?? [today, addDays(today, 1)];
   const hours = clock
-    ? likelyHours(clock, part ?? HINTS.find(([words]) => words.test(rest))?.[1] ?? null)
+    ? likelyHours(clock, part ?? HINTS.find(([words]) => words.test(rest + task))?.[1] ?? null)
     : [part ? DAY_PARTS[part] : DEFAULT_HOUR];
   // "At 8", said at ten in the morning, is this evening. "Every day at 8" and "Friday at 8" are not.
   const mayBeEvening = repeat === 'none' && (!named || named.length === 1);
   const times = days.flatMap((day) =>
-    hours.slice(0, mayBeEvening ? 2 : 1).map((hour) => timeOn(day, hour, clock?.minute)),
+    hours.slice(0, mayBeEvening ? 2 : 1).map((hour) => timeOn(day, hour, clock?.minute) - notice),
   );
   const next = times.find((time) => time > now);
   // "Tonight" or today's date, said after its usual hour, is the next full hour.
@@ -133,5 +105,7 @@ export function findWhen(text: string, now: number, language: string): When | nu
     (next ?? Infinity) > addDays(today, 8).getTime();
   const nextHour = Math.min(timeOn(today, new Date(now).getHours() + 1), timeOn(today, 23, 59));
   const dueAt = isTodayMeant ? nextHour : (next ?? times[0]);
-  return dueAt === undefined ? null : { dueAt, repeat, hasDay: named !== null, rest };
+  return dueAt === undefined
+    ? null
+    : { dueAt, repeat, hasDay: named !== null, hasClock: clock !== null, rest };
 }

@@ -1,10 +1,10 @@
 import type { ReminderInput } from '@/types/calendar';
 import { ENGLISH } from '../../assistant/english';
-import { FULL_WEEKDAY, phrase } from './english';
+import { FULL_WEEKDAY, MONTH, NUMBER_IN_WORDS, phrase } from './english';
 
 export const POLITELY = `^(?:(?:${[...ENGLISH.courtesies, ...ENGLISH.requests].join('|')}),? )*`;
 const MAKE = '(?:set up|set|add|create|make|new|schedule)(?: me)?(?: an?)?(?: new)?';
-const CALENDAR = '(?:to|in|on|into) (?:my|the) (?:calendar|diary)';
+const CALENDAR = '(?:to|in|on|into) (?:my |the )?(?:calendar|diary)';
 const QUESTION = String.raw`(?:again,? )?(?:what|where|who|whose|which|why|how|whether|if|when)\b`;
 
 interface RequestPhrase {
@@ -17,20 +17,24 @@ interface RequestPhrase {
 
 export const REQUESTS: RequestPhrase[] = [
   {
-    pattern: phrase`${POLITELY}remind me,? ((?:of|about|the|my|again|\S+['’]s) .*)`,
+    pattern: phrase`${POLITELY}remind me,? ((?:of|about|the(?! (?:day|night|week) (?:before|after))|my|again|\S+['’]s) .*)`,
     type: 'reminder',
     needsTime: true,
   },
-  { pattern: phrase`${POLITELY}remind me\b[:,]?(.*)`, type: 'reminder' },
+  { pattern: phrase`${POLITELY}(?:remind (?:me|us)\b[:,]?|reminder:)(.*)`, type: 'reminder' },
   {
-    pattern: phrase`${POLITELY}(?:remember|(?:don['’]?t|do not) (?:let me )?forget) (to (?!always|never).*)`,
+    pattern: phrase`${POLITELY}(?:(?:I (?:need to|have to|must) )?remember|(?:don['’]?t|do not) (?:let me )?forget) (to (?!always|never).*)`,
     type: 'reminder',
   },
-  { pattern: phrase`${POLITELY}${MAKE} reminder\b[:,]?(.*)`, type: 'reminder' },
+  {
+    pattern: phrase`${POLITELY}(?:${MAKE}|(?:give me|I need|I want) a) reminder\b[:,]?(.*)`,
+    type: 'reminder',
+  },
+  { pattern: phrase`${POLITELY}add (.*?) ?to (?:my )?reminders\b[:,]?(.*)`, type: 'reminder' },
   { pattern: phrase`${POLITELY}(?:add|put) (.*?) ?${CALENDAR}\b[:,]?(.*)`, type: 'event' },
   { pattern: phrase`${POLITELY}${MAKE} (?:calendar )?event\b[:,]?(.*)`, type: 'event' },
   {
-    pattern: phrase`${POLITELY}(?:${MAKE}|book an?) ((?:meeting|appointment)\b.*)`,
+    pattern: phrase`${POLITELY}(?:${MAKE}|book an?) ((?:(?!note )(?:\S+ )?(?:meeting|appointment)(?! notes)|(?:call|coffee|lunch|dinner) with)\b.*)`,
     type: 'event',
     needsTime: true,
   },
@@ -56,10 +60,16 @@ const PLANS = '(?:reminders|events|plans|appointments)';
 
 export const ASKS_FOR_AGENDA = phrase`${POLITELY}(?:what(?: ${PLANS})? (?:do I have|have I got)|what(?:['’]s| is)(?: my (?:schedule|agenda))?|what are my ${PLANS}|(?:do I have |have I got )?any(?:thing| ${PLANS}))(?: (?:planned|due|to do|coming up|happening|(?:on|in) my (?:calendar|diary|schedule)|on))? (?!in )(.+?)[?.!]*$`;
 
-export const UNSUPPORTED_REPEAT = phrase`\b(?:every|each) (?:other|weekday|weekend|working day|year|hour|minute|fortnight|quarter|(?:\d+|two|three|four|five|six|ten|few|second) (?:minute|hour|day|week|month|year)s?|(?:first|second|third|fourth|last) ${FULL_WEEKDAY}|${FULL_WEEKDAY}(?:,| and| to) ${FULL_WEEKDAY})\b|${FULL_WEEKDAY} of (?:every|each) month|\bweek(?:day|end)s\b`;
+export const UNSUPPORTED_REPEAT = phrase`\b(?:every|each) (?:other (?:\w*day|week|month|year|morning|evening|night)|weekday|weekend|working day|year|hour|minute|fortnight|quarter|(?:\d+|two|three|four|five|six|ten|few|second) (?:minute|hour|day|week|month|year)s?|(?:first|second|third|fourth|last) ${FULL_WEEKDAY}|${FULL_WEEKDAY}(?:,| and| to) ${FULL_WEEKDAY})\b|${FULL_WEEKDAY} of (?:every|each) month|(?<!\b(?:about|for|of|the) )\bweek(?:day|end)s\b`;
 
-/** In "remind me tomorrow to book a table for Friday", this word ends the time. */
-export const TASK_START = / (?=(?:to|that|about) )/gi;
+/** In "remind me tomorrow to book a table for Friday", this word ends the time. Not so in "ten to eight". */
+export const TASK_START = new RegExp(
+  String.raw` (?=(?:to|that|about) (?!\d|noon|mid(?:day|night)|${NUMBER_IN_WORDS.source}))`,
+  'gi',
+);
+
+/** A time that the task is about: "pack for tomorrow", "move the call to 4pm". */
+export const TASKS_OWN_TIME = phrase`(?<=\S) (?:for|to|about|until) (?:\d\d?(?::\d\d| ?[ap]\.?m)|the \d|(?:to(?:day|night|morrow)|next|${FULL_WEEKDAY}|${MONTH} \d\w*|\d\w* ${MONTH})\b).*`;
 
 export const AROUND_TITLE =
-  /^[\s,:.–-]*(?:(?:to|that|about|of|for|called)\b[\s,:]*)?|(?: is| are)?[\s,]*(?:\bplease)?[\s,.?!]*$/gi;
+  /^[\s,:.–-]*(?:(?:to|that|about|of|for|called)\b[\s,:]*)?|(?: is| are)?[\s,]*(?:\bplease|(?<=, )thank(?:s| you))?[\s,.?!]*$/gi;

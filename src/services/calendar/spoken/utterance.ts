@@ -47,6 +47,12 @@ export function openUtterance(words: string) {
   return {
     text: () => text,
     take,
+    /** Hides a phrase from the rules, leaves it in the rest, and gives it. */
+    setAside(pattern: RegExp): string {
+      const [found = ''] = pattern.exec(text) ?? [];
+      text = text.replace(pattern, '_'.repeat(found.length));
+      return found;
+    },
     /** Takes the phrase of the first rule that understands one. */
     takeFirst<Value, Context>(rules: Rule<Value, Context>[], context: Context): Value | null {
       for (const [pattern, read] of rules) {
