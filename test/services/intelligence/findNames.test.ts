@@ -19,6 +19,13 @@ test.each([
   ['It is written in TypeScript', ['topic TypeScript']],
   ['Maya will do it. Mark is late. Bill the client.', ['person Maya', 'person Mark']],
   ['They live in Sydney', ['place Sydney']],
+  [
+    'We like our prices. The price is fair, but they hate our prices.',
+    Array(3).fill('topic price'),
+  ],
+  ['The password is amber-kestrel-42 on flight TP 1353', []],
+  ['Lisbon Offsite\nTrip To Madrid', ['place Lisbon', 'place Madrid']],
+  ['We ate on King’s Road', ['place King’s Road']],
   ['Gate code\nIt is 7781', []],
   ['Frequently Asked Questions', []],
   ['Buy milk, eggs and turkey on Friday', []],
