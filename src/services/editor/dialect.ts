@@ -1,4 +1,11 @@
-import { Lexer, Marked, type Links, type TokenizerExtension } from 'marked';
+import {
+  Lexer,
+  Marked,
+  type Links,
+  type Token,
+  type TokenizerExtension,
+  type TokensList,
+} from 'marked';
 
 const WIKI_LINK = /^(!?)\[\[([^[\]|\n]+?)(?:\\?\|([^[\]\n]*))?\]\]/;
 const PICTURE = /\.(png|jpe?g|gif|webp|bmp|heic|avif)$/i;
@@ -35,8 +42,37 @@ const { defaults } = new Marked({
   tokenizer: { def: (source) => (source.startsWith('[^') ? undefined : false) },
 });
 
+/** Past this, marks inside marks are plain words: a line of `>` would overflow the stack. */
+const DEEPEST = 24;
+
+class ShallowLexer extends Lexer {
+  private depth = 0;
+
+  private deeper(source: string, tokens: Token[], read: () => Token[]): Token[] {
+    if (this.depth === DEEPEST) {
+      const words = { type: 'text', raw: source, text: source };
+      tokens.push({ ...words, tokens: [words] });
+      return tokens;
+    }
+    this.depth++;
+    const found = read();
+    this.depth--;
+    return found;
+  }
+
+  override blockTokens(source: string, tokens: Token[] = [], isClipped?: boolean) {
+    return this.deeper(source, tokens, () =>
+      super.blockTokens(source, tokens, isClipped),
+    ) as TokensList;
+  }
+
+  override inlineTokens(source: string, tokens: Token[] = []) {
+    return this.deeper(source, tokens, () => super.inlineTokens(source, tokens));
+  }
+}
+
 export function lex(markdown: string, definitions: Links = {}) {
-  const lexer = new Lexer(defaults);
+  const lexer = new ShallowLexer(defaults);
   Object.assign(lexer.tokens.links, definitions);
   return lexer.lex(markdown);
 }

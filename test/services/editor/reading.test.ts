@@ -141,3 +141,9 @@ describe('a very long', () => {
     expect(focus - piece.start).toBeLessThan(220);
   });
 });
+
+test.each(['>', '> ', '1. ', '> - ', '*'])('thousands of nested %j keep their words', (mark) => {
+  const [row] = read(`${mark.repeat(1500)}deep${mark === '*' ? mark.repeat(1500) : ''}`);
+  expect(wordsOf(row)).toContain('deep');
+  expect(row.gutters.length).toBeLessThan(30);
+});
