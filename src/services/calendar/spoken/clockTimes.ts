@@ -14,8 +14,10 @@ export const DAY_PARTS = { morning: 9, lunchtime: 12, afternoon: 15, evening: 18
 export type DayPart = keyof typeof DAY_PARTS;
 export const DAY_PART = Object.keys(DAY_PARTS).join('|');
 
-const AT = '(?:at|by|around|before|^for)(?: about| around)?';
+const AT = '(?:at|by|around|before|(?<!look )after|^for)(?: about| around)?';
 const START = String.raw`(?<![\w:./$€£])`;
+/** A bare number needs such a lead to be a time: not "read chapter 5 tonight" or "pages 10 to 12". */
+const LED = String.raw`(?<=^|, |\b(?:${AT}|for|about|today|tomorrow|${WEEKDAY}) )`;
 const MERIDIEM = String.raw`[ .]?[ap]\.? ?m\b\.?|[ap]\b`;
 /** A bare number is an hour only if what it might count does not follow: "at 5 Mill Lane". */
 export const NO_NOUN = String.raw`(?![:./-]\d|%)(?= ?(?:$|[^\w ])| (?:to|that|about|and|or|so|with|at|in|on|for|if|I|the|this|next|every|daily|today|tonight|tomorrow|please|${WEEKDAY})\b)`;
@@ -56,7 +58,10 @@ const CLOCK_RULES: Rule<ClockTime>[] = [
     phrase`${START}(?<!-)(\d\d?)(?::(\d\d))?(${MERIDIEM})?[-–]\d\d?(?::\d\d)?(?:${MERIDIEM}|(?<=:\d\d))`,
     readPlain,
   ],
-  [phrase`${START}(?:a )?(half|quarter|5|10|15|20|25) (past|after|to) ${THE_HOUR}`, readAround],
+  [
+    phrase`${START}(?:a )?(half|quarter|(?:${LED}|(?!\d+ to))(?:5|10|15|20|25)) (past|after|to) ${THE_HOUR}`,
+    readAround,
+  ],
   [phrase`${START}(\d\d?) min(?:ute)?s? (past|after|to|before) ${THE_HOUR}`, readAround],
   [phrase`\b(half|quarter) (past) (\d\d?)\b`, readAround],
   [
@@ -78,7 +83,7 @@ const CLOCK_RULES: Rule<ClockTime>[] = [
   [phrase`\b${AT} (\d\d?)(?:(?:[. ]| oh )(\d\d|(?<=oh )\d))?\b${NO_NOUN}`, readPlain],
   [phrase`\b${AT} (\d\d?)(\d\d)\b${NO_NOUN}`, readPlain],
   [
-    phrase`${START}(?<!${MONTH} )(\d\d?)(?:[. ](\d\d))?(?=,? (?:tonight|(?:in the|this|at|tomorrow) (?:${DAY_PART}))\b)`,
+    phrase`${START}(?:${LED}|(?=\d\d?\.\d\d))(\d\d?)(?:[. ](\d\d))?(?=,? (?:tonight|(?:in the|this|at|tomorrow) (?:${DAY_PART}))\b)`,
     readPlain,
   ],
   // The whole answer to "When?".

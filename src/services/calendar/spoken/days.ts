@@ -144,6 +144,12 @@ const OTHER_TIME = new RegExp(
   'gi',
 );
 
+/** Nor a number that only stands before the day: "room 12 tomorrow". */
+const NUMBER_BEFORE_DAY = new RegExp(
+  String.raw`(?<!${MONTH} |[\w./-])\d+(?:(?: to |-)\d+)?(?= (?:today|tomorrow|(?:on |this |next )?${WEEKDAY})\b)`,
+  'gi',
+);
+
 const hide = (words: string) => '_'.repeat(words.length);
 
 const comingWeekday = (today: Date, weekday: number) =>
@@ -177,7 +183,10 @@ export function takeDays(utterance: Utterance, now: number, language: string): D
   const ruled = utterance.takeFirst(BEFORE_CHRONO, today);
   if (ruled) return ruled;
 
-  const words = utterance.text().replace(PLAIN_WORD, hide).replace(OTHER_TIME, hide);
+  const words = [PLAIN_WORD, OTHER_TIME, NUMBER_BEFORE_DAY].reduce(
+    (text, lure) => text.replace(lure, hide),
+    utterance.text(),
+  );
   // The day-first parser is for "3/4" only: it reads "October 14" as a month of 2014.
   const chrono = /\d[./-]\d/.test(words) && !/-(?:US|PH)\b/i.test(language) ? GB : casual;
   const found = chrono

@@ -48,6 +48,11 @@ export const REQUESTS: RequestPhrase[] = [
     type: 'reminder',
     needsTime: true,
   },
+  {
+    pattern: phrase`^(?!${QUESTION})(.*)[,.] (?:so |please )?remind me\W*$`,
+    type: 'reminder',
+    needsTime: true,
+  },
 ];
 
 /** "Remind me what the gate code is." */
@@ -69,7 +74,7 @@ export const TASK_START = new RegExp(
 );
 
 /** A time that the task is about: "pack for tomorrow", "move the call to 4pm". */
-export const TASKS_OWN_TIME = phrase`(?<=\S) (?:for|to|about|until) (?:\d\d?(?::\d\d| ?[ap]\.?m)|the \d|(?:to(?:day|night|morrow)|next|${FULL_WEEKDAY}|${MONTH} \d\w*|\d\w* ${MONTH})\b).*`;
+export const TASKS_OWN_TIME = phrase`(?<=\S) (?:for|to|about|until) (?:\d\d?(?::\d\d| ?[ap]\.?m)|the \d\w+(?! (?!at|of)\w)\b|(?:to(?:day|night|morrow)|next (?:week|month)|(?:next )?${FULL_WEEKDAY}|${MONTH} \d\w*|\d\w* ${MONTH})\b(?!['’])).*`;
 
 export const AROUND_TITLE =
   /^[\s,:.–-]*(?:(?:to|that|about|of|for|called)\b[\s,:]*)?|(?: is| are)?[\s,]*(?:\bplease|(?<=, )thank(?:s| you))?[\s,.?!]*$/gi;
