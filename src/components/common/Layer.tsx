@@ -22,6 +22,7 @@ export function Layer({ label, onClose, style, children }: Props) {
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={label}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, style]}
@@ -47,6 +48,8 @@ export function LayerHost({ children }: { children: ReactNode }) {
   return (
     <View style={styles.fill}>
       <View
+        // Otherwise a phone drops this view while no layer is open, and remounts the screens in it.
+        collapsable={false}
         style={styles.fill}
         importantForAccessibility={layers.length > 0 ? 'no-hide-descendants' : 'auto'}
       >

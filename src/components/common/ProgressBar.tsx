@@ -13,6 +13,7 @@ export function ProgressBar({ label, fraction, color = colors.gold }: Props) {
   const percent = Math.round(clamp(fraction, 0, 1) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

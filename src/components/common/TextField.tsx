@@ -10,13 +10,18 @@ import {
 import { colors } from '@/constants/colors';
 import type { IconName } from '@/constants/looks';
 import { radius, size, space, typography } from '@/constants/theme';
+import { useServices } from '@/store/context';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
 /** The app's text input with no frame, for screens that draw their own. */
-export function BareInput({ style, ...rest }: InputProps) {
+export function BareInput({ style, value, onChangeText, ...rest }: InputProps) {
+  const { activity } = useServices();
+  // In a sheet, `value` arrives a commit late, and a phone would put the old text back meanwhile.
+  const [text, setText] = useState({ given: value, shown: value });
+  if (value !== text.given) setText({ given: value, shown: value });
   return (
     <TextInput
       placeholderTextColor={colors.textFaint}
@@ -24,6 +29,12 @@ export function BareInput({ style, ...rest }: InputProps) {
       cursorColor={colors.cyan}
       keyboardAppearance="dark"
       {...rest}
+      value={text.shown}
+      onChangeText={(typed) => {
+        activity.noteInput();
+        if (value !== undefined) setText({ given: value, shown: typed });
+        onChangeText?.(typed);
+      }}
       style={[styles.input, style]}
     />
   );

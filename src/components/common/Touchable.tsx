@@ -15,13 +15,14 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 
 /** The base of every control: a thumb-sized target that dims and taps back when pressed. */
 export function Touchable({ onPress, style, ...rest }: TouchableProps) {
-  const { systemUi } = useServices().device;
+  const { activity, device } = useServices();
   return (
     <Pressable
       role="button"
       {...rest}
       onPress={() => {
-        systemUi.tapFeedback();
+        activity.noteInput();
+        device.systemUi.tapFeedback();
         onPress();
       }}
       style={({ pressed }) => [

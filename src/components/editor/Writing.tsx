@@ -39,6 +39,12 @@ export function Writing({ note, text, hasTitle, startAt, onChange }: Props) {
 
   useEffect(() => (isLinking ? input.current?.blur() : input.current?.focus()), [isLinking]);
 
+  // iOS does not report a caret placed from here, and one that is held cannot be moved by touch.
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setPlaced(undefined));
+    return () => cancelAnimationFrame(frame);
+  }, [placed]);
+
   function apply(typing: Typing) {
     selection.current = typing.selection;
     setPlaced(typing.selection);
@@ -79,7 +85,6 @@ export function Writing({ note, text, hasTitle, startAt, onChange }: Props) {
         }}
         onSelectionChange={({ nativeEvent }) => {
           selection.current = nativeEvent.selection;
-          if (nativeEvent.selection.end === placed?.end) setPlaced(undefined);
         }}
         style={styles.input}
       />

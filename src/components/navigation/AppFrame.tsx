@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { colors } from '@/constants/colors';
+import { useServices } from '@/store/context';
 import { Dialog } from '../common/Dialog';
 import { LayerHost } from '../common/Layer';
 import { Toaster } from '../common/Toaster';
@@ -12,11 +13,17 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.
 
 /** What surrounds every screen: the keyboard's room, sheets, the dialog and toasts. */
 export function AppFrame({ children }: { children: ReactNode }) {
+  const { noteInput } = useServices().activity;
   return (
     <ThemeProvider value={THEME}>
       <GestureHandlerRootView style={styles.fill}>
         <StatusBar style="light" />
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          onTouchStart={noteInput}
+          onTouchMove={noteInput}
+          style={styles.fill}
+        >
           <LayerHost>
             {children}
             <Dialog />
