@@ -24,9 +24,13 @@ export async function runRecogniser(
     let hasFailed = false;
     // iOS always gives a verdict, so a job that ends with none was cancelled under us.
     let hasVerdict = !isIos;
-    const abort = () => speech.abort();
+    // On iOS an abort can overtake the start, which would then open the microphone for nobody.
+    const abort = () => hasStarted && speech.abort();
     const subscriptions = [
-      speech.addListener('audiostart', () => (hasStarted = true)),
+      speech.addListener('audiostart', () => {
+        hasStarted = true;
+        if (signal.aborted) abort();
+      }),
       speech.addListener('nomatch', () => (hasVerdict = true)),
       speech.addListener('result', ({ results, isFinal }) => {
         hasVerdict = true;
