@@ -4,12 +4,25 @@ const {
   AndroidConfig,
   withAndroidManifest,
   withDangerousMod,
-  withEntitlementsPlist,
   withPlugins,
 } = require('expo/config-plugins');
 
 const { Manifest, Permissions } = AndroidConfig;
 const INTERNET = 'android.permission.INTERNET';
+
+/** expo-notifications brings a library that badges the icon on each maker's launcher. */
+const BADGE_PERMISSIONS = Object.entries({
+  android: ['READ_APP_BADGE'],
+  'com.anddoes.launcher': ['UPDATE_COUNT'],
+  'com.htc.launcher': ['READ_SETTINGS', 'UPDATE_SHORTCUT'],
+  'com.huawei.android.launcher': ['CHANGE_BADGE', 'READ_SETTINGS', 'WRITE_SETTINGS'],
+  'com.majeur.launcher': ['UPDATE_BADGE'],
+  'com.oppo.launcher': ['READ_SETTINGS', 'WRITE_SETTINGS'],
+  'com.sec.android.provider.badge': ['READ', 'WRITE'],
+  'com.sonyericsson.home': ['BROADCAST_BADGE'],
+  'com.sonymobile.home': ['PROVIDER_INSERT_BADGE'],
+  'me.everything.badger': ['BADGE_COUNT_READ', 'BADGE_COUNT_WRITE'],
+}).flatMap(([maker, names]) => names.map((name) => `${maker}.permission.${name}`));
 
 /** Expo's template and libraries declare these, and the app uses none. */
 const UNUSED_PERMISSIONS = [
@@ -20,6 +33,7 @@ const UNUSED_PERMISSIONS = [
   'android.permission.USE_FINGERPRINT',
   'com.google.android.c2dm.permission.RECEIVE',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  ...BADGE_PERMISSIONS,
 ];
 
 const EXCLUDE_EVERYTHING = ['root', 'file', 'database', 'sharedpref', 'external']
@@ -75,20 +89,12 @@ const withoutAndroidBackup = (config) =>
     return mod;
   });
 
-/** expo-notifications asks for push, and every notification here is local. */
-const withoutPush = (config) =>
-  withEntitlementsPlist(config, (mod) => {
-    delete mod.modResults['aps-environment'];
-    return mod;
-  });
-
 module.exports = (config) =>
   withPlugins(config, [
     [Permissions.withBlockedPermissions, UNUSED_PERMISSIONS],
     [withAndroidFiles, writeExtractionRules],
     [withAndroidFiles, allowInternetInDebug],
     withoutAndroidBackup,
-    withoutPush,
     [
       'expo-local-authentication',
       { faceIDPermission: 'Starkept uses Face ID to unlock your notes.' },
