@@ -24,6 +24,32 @@ const zones = [
   { target: 'dev', from: ['src/native', 'test', 'bench'] },
 ];
 
+const NOT_ON_PHONES = 'Node and Chromium have this, but Hermes, which phones run, does not.';
+
+const HERMES_LACKS = {
+  globals:
+    'Atomics FinalizationRegistry Float16Array Iterator SharedArrayBuffer WebAssembly crypto',
+  methods: 'getOrInsert getOrInsertComputed throwIfAborted toBase64 toHex toSorted',
+  statics: {
+    Array: 'fromAsync',
+    Intl: 'DisplayNames DurationFormat ListFormat Locale PluralRules RelativeTimeFormat Segmenter supportedValuesOf',
+    Map: 'groupBy',
+    Math: 'sumPrecise',
+    Object: 'groupBy',
+    RegExp: 'escape',
+    Uint8Array: 'fromBase64 fromHex',
+  },
+  syntax: [
+    'Literal[regex.flags=/v/]',
+    'Literal[regex.pattern=/\\(\\?[ims-]+:/]',
+    // An iterator's helpers, such as `map.values().filter(…)`.
+    'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name!="next"]',
+  ].map((selector) => ({ selector, message: NOT_ON_PHONES })),
+};
+
+const refusing = (key, names, more) =>
+  names.split(' ').map((name) => ({ [key]: name, message: NOT_ON_PHONES, ...more }));
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'dev/public/vendor', 'test-results']),
   expo,
@@ -70,10 +96,25 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['{app,src,modules}/**/*.{ts,tsx}', 'index.tsx'],
+    rules: {
+      'no-restricted-globals': ['error', ...refusing('name', HERMES_LACKS.globals)],
+      'no-restricted-properties': [
+        'error',
+        ...refusing('property', HERMES_LACKS.methods),
+        ...Object.entries(HERMES_LACKS.statics).flatMap(([object, names]) =>
+          refusing('property', names, { object }),
+        ),
+      ],
+      'no-restricted-syntax': ['error', ...HERMES_LACKS.syntax],
+    },
+  },
+  {
     files: ['{app,src/components}/**'],
     rules: {
       'no-restricted-syntax': [
         'error',
+        ...HERMES_LACKS.syntax,
         {
           selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
           message: 'Colours come from src/constants.',
