@@ -122,7 +122,10 @@ export function createImporting(parts: ListenParts) {
   }
 
   return {
-    importFile: (file: OutsideFile) => copyAndAdopt(file).catch(storageFailure),
+    importFile: (file: OutsideFile) =>
+      copyAndAdopt(file)
+        .catch(storageFailure)
+        .finally(() => core.inBackground(device.discardCopies([file.uri]))),
     /** Importing twice with one id gives the first meeting again. */
     importStored: (recording: StoredRecording, options: WriteOptions = {}): Promise<Result<Note>> =>
       adopt(recording, options).catch(storageFailure),

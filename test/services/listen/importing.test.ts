@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { encodeWav, joinSamples } from '@/services/listen/wav';
 import { addressOf } from '../../../dev/standins/addresses';
 import { silence, speak } from '../../../dev/standins/listen/voice';
@@ -50,6 +50,18 @@ test.each([
   alterDecoder(phone.device, change);
   expect(await phone.listen().importFile(picked(bytes))).toMatchObject({ reason });
   expect([await phone.listNotes(), await phone.device.files.list('')]).toEqual([[], []]);
+});
+
+test.each([
+  ['imported', encodeWav(silence(2000))],
+  ['refused', new Uint8Array(3)],
+])('the picker’s copy of a file is deleted once it is %s', async (_, bytes) => {
+  const phone = await startListenPhone();
+  const discardCopies = vi.spyOn(phone.device, 'discardCopies');
+  const file = picked(bytes);
+  await phone.listen().importFile(file);
+  expect(discardCopies.mock.calls).toEqual([[[file.uri]]]);
+  await phone.settle();
 });
 
 test('a file of silence, or one damaged further in, fails with its cause', async () => {
