@@ -1,4 +1,4 @@
-import type { PermissionResponse } from 'expo';
+import { PermissionStatus, type PermissionResponse } from 'expo';
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { getCalendarPermissions, requestCalendarPermissions } from 'expo-calendar';
 import { openSettings } from 'expo-linking';
@@ -19,7 +19,11 @@ const CALLS: Record<PermissionName, Record<'check' | 'request', () => Promise<An
     request: () => ExpoSpeechRecognitionModule.requestSpeechRecognizerPermissionsAsync(),
   },
   notifications: {
-    check: () => Notifications.getPermissionsAsync(),
+    async check() {
+      // Android says `denied` before it has ever asked, since notifications start switched off.
+      const answer = await Notifications.getPermissionsAsync();
+      return answer.canAskAgain ? { ...answer, status: PermissionStatus.UNDETERMINED } : answer;
+    },
     request: () => Notifications.requestPermissionsAsync(),
   },
   photos: {
