@@ -9,22 +9,23 @@ const OPTIONS = { finalizeUnusedStatementsBeforeClosing: false };
 const folder = openOwnFolder('index');
 
 function connect(sqlite: SQLiteDatabase) {
-  const running = new Set<Promise<unknown>>();
+  let last: Promise<unknown> = Promise.resolve();
   let isClosing = false;
 
-  async function follow<Value>(start: () => Promise<Value>) {
+  // The library runs a statement in several calls, so a write could change the rows under a read.
+  async function inTurn<Value>(start: () => Promise<Value>) {
     if (isClosing) throw new Error('The index has been closed.');
-    const work = start();
-    running.add(work);
-    return work.finally(() => running.delete(work));
+    const work = last.then(start, start);
+    last = work;
+    return work;
   }
 
   const sql: Sql = {
     query: (text, params = []) =>
-      follow(() => sqlite.getAllAsync(castWholeNumbers(text, [params]), [...params])),
-    runScript: (text) => follow(() => sqlite.execAsync(text)),
+      inTurn(() => sqlite.getAllAsync(castWholeNumbers(text, [params]), [...params])),
+    runScript: (text) => inTurn(() => sqlite.execAsync(text)),
     runEach: (text, paramSets) =>
-      follow(async () => {
+      inTurn(async () => {
         if (paramSets.length === 0) return;
         const statement = await sqlite.prepareAsync(castWholeNumbers(text, paramSets));
         try {
@@ -38,7 +39,7 @@ function connect(sqlite: SQLiteDatabase) {
   /** SQLite refuses to close while a statement is open. */
   async function close() {
     isClosing = true;
-    await Promise.allSettled(running);
+    await Promise.allSettled([last]);
     await sqlite.closeAsync();
   }
 
