@@ -13,7 +13,12 @@ export const systemUi: SystemUi = {
   openUrl: async (url) => void (await openURL(url)),
   shareFile: (path, mimeType) => shareAsync(files.uriOf(path), { mimeType }),
   async pickFiles(mimeTypes) {
-    const { assets } = await getDocumentAsync({ type: mimeTypes, multiple: true });
+    const { assets } = await getDocumentAsync({
+      type: mimeTypes,
+      multiple: true,
+      // The app makes its own copy, after checking that there is room.
+      copyToCacheDirectory: false,
+    });
     return (assets ?? []).map(({ uri, name, mimeType = null, size = null }) => ({
       uri,
       name,
