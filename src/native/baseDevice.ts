@@ -22,6 +22,7 @@ export const createBaseDevice = (): BaseDevice => ({
   newId: randomUUID,
   locale() {
     const [{ languageTag, currencyCode }] = getLocales();
-    return { language: languageTag, currency: currencyCode };
+    // Android adds regional preferences, as in `en-GB-u-fw-mon`, which no recogniser knows.
+    return { language: languageTag.replace(/-\w-.*/, ''), currency: currencyCode };
   },
 });

@@ -2,10 +2,12 @@ import { expect, jest, test } from '@jest/globals';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Platform, Text } from 'react-native';
+import { createBaseDevice } from '@/native/baseDevice';
 import { database } from '@/native/database';
 import { createDatePicker } from '@/native/datePicker';
 import { files } from '@/native/files';
 import { watchLifecycle } from '@/native/lifecycle';
+import { permissions } from '@/native/permissions';
 import { vaults } from '@/native/vaults';
 import { StorageError } from '@/types/storage';
 import { native } from '../../modules/vault/src/native';
@@ -39,6 +41,35 @@ test('destroying the index lets a query end, and leaves no file', async () => {
   expect(await running).toEqual([{ one: 1 }]);
   expect(await native.list('index', '')).toEqual([]);
   await expect(sql.query('SELECT 1')).rejects.toThrow('closed');
+});
+
+test('a statement never runs in the middle of another', async () => {
+  const sql = await database.open();
+  await sql.runScript('CREATE TABLE numbers (n)');
+  const [, counted] = await Promise.all([
+    sql.runEach('INSERT INTO numbers VALUES (?)', [[1], [2], [3]]),
+    sql.query('SELECT count(*) AS count FROM numbers'),
+  ]);
+  expect(counted).toEqual([{ count: 3 }]);
+  await database.destroy();
+});
+
+test.each([
+  [{ granted: false, status: 'denied', canAskAgain: true }, 'undetermined'],
+  [{ granted: false, status: 'denied', canAskAgain: false }, 'denied'],
+  [{ granted: true, status: 'granted', canAskAgain: true }, 'granted'],
+])('notifications reported as %j are %s', async (answer, state) => {
+  jest.requireMock('expo-notifications').getPermissionsAsync.mockResolvedValueOnce(answer);
+  expect(await permissions.check('notifications')).toBe(state);
+});
+
+test.each([
+  ['en-GB-u-fw-mon-mu-celsius', 'en-GB'],
+  ['zh-Hant-TW', 'zh-Hant-TW'],
+])('the locale %s is the language %s', (languageTag, language) => {
+  const library = jest.requireMock('expo-localization');
+  jest.spyOn(library, 'getLocales').mockReturnValueOnce([{ languageTag }]);
+  expect(createBaseDevice().locale().language).toBe(language);
 });
 
 test('Face ID or Siri over the app is not leaving it', () => {

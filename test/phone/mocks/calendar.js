@@ -6,7 +6,7 @@ jest.mock('expo-notifications', () => {
     DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
     AndroidImportance: { DEFAULT: 5, HIGH: 6 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
-    getPermissionsAsync: granted,
+    getPermissionsAsync: jest.fn(granted),
     requestPermissionsAsync: granted,
     setNotificationHandler() {},
     addNotificationResponseReceivedListener() {},
