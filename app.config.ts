@@ -53,7 +53,11 @@ const config: ExpoConfig = {
     './plugins/withHandsFree',
     '@bacons/apple-targets',
     'expo-router',
-    ['expo-build-properties', { android: { minSdkVersion: 33 } }],
+    // Built with Xcode 27, an app without scenes is stopped at launch.
+    [
+      'expo-build-properties',
+      { android: { minSdkVersion: 33 }, ios: { enableSceneSupport: true } },
+    ],
     ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
     [
       'expo-splash-screen',

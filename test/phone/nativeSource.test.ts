@@ -34,6 +34,24 @@ test.each(SOURCES)('%s parses', (path) => {
   expect(faultsIn(path.endsWith('.kt') ? 'kotlin' : 'swift', readSource(path))).toEqual([]);
 });
 
+const SWIFT = SOURCES.filter((path) => path.endsWith('.swift'));
+const INHERITED_FROM_MODULE = ['appContext', 'emit'];
+
+test('Swift declares each member that it reaches through self', () => {
+  const undeclared = SWIFT.flatMap((path) => {
+    const source = readSource(path).replaceAll('`', '');
+    return [...source.matchAll(/\bself\??\.(\w+)/g)]
+      .filter(([, name]) => !INHERITED_FROM_MODULE.includes(name))
+      .filter(([, name]) => !new RegExp(`\\b(func|let|var) ${name}\\b`).test(source))
+      .map(([use]) => `${path}: ${use}`);
+  });
+  expect(undeclared).toEqual([]);
+});
+
+test('Swift avoids sendEvent, which also reaches other modules with an event of that name', () => {
+  expect(SWIFT.filter((path) => readSource(path).includes('sendEvent('))).toEqual([]);
+});
+
 test('nothing names Apple’s cloud model', () => {
   expect(SOURCES.filter((path) => readSource(path).includes('PrivateCloudCompute'))).toEqual([]);
 });

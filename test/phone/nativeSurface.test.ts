@@ -56,7 +56,9 @@ describe.each(SURFACES)('%s', (path) => {
     expect(new Set(defined.members)).toEqual(new Set(promised.members));
     expect(new Set(defined.events)).toEqual(new Set(promised.events));
 
-    const sent = [...sources.join().matchAll(/sendEvent\(\s*"(\w+)"/g)].map(([, event]) => event);
+    const sent = [...sources.join().matchAll(/(?:sendEvent\(|emit\(event:)\s*"(\w+)"/g)].map(
+      ([, event]) => event,
+    );
     expect(defined.events).toEqual(expect.arrayContaining(sent));
   });
 });

@@ -8,6 +8,7 @@ import {
   linked,
   read,
   readPlist,
+  xcodeObjects,
 } from './support/prebuilt';
 import { findSources, readSource } from './support/project';
 
@@ -55,6 +56,22 @@ test('the privacy manifest gives its reasons, and declares no tracking or collec
     NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryFileTimestamp',
     NSPrivacyAccessedAPITypeReasons: ['C617.1', '3B52.1'],
   });
+});
+
+test('it has the scene without which an Xcode 27 build is stopped at launch', () => {
+  const { UISceneConfigurations: scenes } = infoPlist.UIApplicationSceneManifest;
+  expect(scenes.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
+  expect(read('ios/Starkept/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+  expect(read('ios/Starkept/AppDelegate.swift')).not.toContain('startReactNative');
+});
+
+test('each extension is embedded once, although two plugins add them', () => {
+  const embedded = Object.values(xcodeObjects.PBXCopyFilesBuildPhase)
+    .flatMap(({ files = [] }) => files)
+    .map(({ comment }) => comment.split('.')[0]);
+  expect(embedded.sort()).toEqual(['Broadcast', 'ListenWidgets', 'SavetoStarkept']);
 });
 
 test('the app and its extensions share one app group', () => {
