@@ -19,6 +19,10 @@ describe('a release build', () => {
   test.each([
     ['the conversion of options, which opens the index', 'expo.modules.kotlin.** { *; }'],
     ['the names behind error codes', '* extends expo.modules.kotlin.exception.CodedException'],
+    [
+      'the parts of ML Kit',
+      '* implements com.google.firebase.components.ComponentRegistrar { public <init>(); }',
+    ],
   ])('keeps %s', (_, classes) => {
     expect(rules).toContain(`-keep class ${classes}`);
   });
