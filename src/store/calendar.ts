@@ -3,7 +3,7 @@ import { groupBy } from 'es-toolkit/array';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useReducer } from 'react';
 import { dayOf } from '@/services/calendar/occurrences';
-import { spanOf } from '@/services/calendar/periods';
+import { spanOf } from '@/services/english/periods';
 import { useServices } from './context';
 import { useLive } from './live';
 

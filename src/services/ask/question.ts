@@ -1,10 +1,11 @@
 import { uniqBy } from 'es-toolkit/array';
 import type { NoteKind } from '@/types/note';
-import { findPeriod } from '../calendar/periods';
+import { findPeriod } from '../english/periods';
+import { STOP_WORDS } from '../english/wordLists';
+import { contentStems, formsOf, joinPrefixes, stemOf } from '../english/words';
 import type { MeetingSection } from '../meetings/file/places';
 import { foldedWords } from '../text/fold';
 import * as english from './english';
-import { contentStems, formsOf, joinPrefixes, stemOf } from './words';
 
 const MOST_TERMS = 24;
 const LIGHT_WEIGHT = 0.3;
@@ -45,11 +46,11 @@ function termsOf(text: string, subject: Set<string>): Term[] {
   const capitalised = / \p{Ll}/u.test(text) && text.match(/(?<=[^\s.!?]\s+)\p{Lu}\p{L}+/gu);
   const names = new Set(foldedWords((capitalised || []).join(' ')));
   const terms = foldedWords(text)
-    .filter((word) => names.has(word) || !english.STOP_WORDS.has(word))
+    .filter((word) => names.has(word) || !STOP_WORDS.has(word))
     .map((word) => {
       const stem = stemOf(word);
       const isName = names.has(word);
-      const isSubject = subject.has(stem) || english.STOP_WORDS.has(word);
+      const isSubject = subject.has(stem) || STOP_WORDS.has(word);
       const weight = LIGHT_STEMS.has(stem) && !isName ? LIGHT_WEIGHT : 1;
       return { word, stem, forms: formsOf(word), weight, isName, isSubject };
     });

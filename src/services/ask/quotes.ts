@@ -1,13 +1,13 @@
 import { maxBy } from 'es-toolkit/array';
 import type { Source } from '@/types/assistant';
 import type { MarkedText, TextRange } from '@/types/note';
+import { numbersIn } from '../english/numbers';
+import { STOP_WORDS } from '../english/wordLists';
+import { contentStems, stemOf } from '../english/words';
 import { FOLDED_LETTERS, foldText, unfoldOffset } from '../text/fold';
-import { numbersIn } from './check/numbers';
-import { STOP_WORDS } from './english';
 import { inNoteOrder, withSurroundings, type Excerpt, type Found } from './excerpts';
 import type { Term } from './question';
 import { sentencesIn, type Sentence } from './sentences';
-import { contentStems, stemOf } from './words';
 
 const FOLDED_WORD = new RegExp(`[${FOLDED_LETTERS}]+`, 'g');
 const ADDRESS = /https?:\S+/g;

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit/array';
 import type { NoteSummary } from '@/types/note';
-import { spanOf } from '../calendar/periods';
 import type { Core } from '../core';
+import { spanOf } from '../english/periods';
 import type { Meetings } from '../meetings';
 import type { Names } from '../names';
 

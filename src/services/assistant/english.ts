@@ -18,7 +18,7 @@ export const ENGLISH: Phrasebook = {
   },
   recorded: list(`to, this, the, a, my, our, now, meeting, lecture, class, call, conversation, talk,
     mode, please, thanks`),
-  courtesies: list(`please, hey, hi, ok, okay, oh, and, also, just, starkept, i want you to,
+  courtesies: list(`please, hey, hi, ok, okay, oh, um, uh, and, also, just, starkept, i want you to,
     i need you to, i'd like you to, i need to, i want to, siri`),
   thanks: list('please, thanks, thank you'),
   requests: list('can you, could you, will you, would you'),

@@ -3,12 +3,12 @@ import type { Span } from '@/types/calendar';
 import type { Note } from '@/types/note';
 import { spokenAnswer } from '../ask/wording';
 import type { Core } from '../core';
+import { spanOf } from '../english/periods';
+import { openUtterance } from '../english/utterance';
 import { oneLine } from '../text/toMarkup';
-import { spanOf } from './periods';
 import { occurrencesIn } from './reminderTable';
 import { takeDays } from './spoken/days';
 import { ASKS_FOR_AGENDA } from './spoken/requests';
-import { openUtterance } from './spoken/utterance';
 import { spokenTiming } from './wording';
 
 /** More than this cannot be followed by ear. */

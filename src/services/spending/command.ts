@@ -1,8 +1,8 @@
 import type { Command } from '@/types/assistant';
-import { findPeriod } from '../calendar/periods';
-import { phrase } from '../calendar/spoken/english';
 import { POLITELY } from '../calendar/spoken/requests';
 import type { Core } from '../core';
+import { findPeriod } from '../english/periods';
+import { phrase } from '../english/phrase';
 import { READ_ONLY } from '../subscription';
 import { counted } from '../text/counted';
 import { oneLine } from '../text/toMarkup';

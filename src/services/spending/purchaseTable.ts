@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { Span } from '@/types/calendar';
 import type { Index, Indexer } from '@/types/queue';
 import type { Money, Purchase } from '@/types/spending';
-import { joinPrefixes } from '../ask/words';
+import { joinPrefixes } from '../english/words';
 import { LIST, list } from '../index/lists';
 import { foldedWords } from '../text/fold';
 import { readPurchase } from './purchaseFile';

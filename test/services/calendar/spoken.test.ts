@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { findPeriod } from '@/services/calendar/periods';
+import { findPeriod } from '@/services/english/periods';
 import { findWhen } from '@/services/calendar/spoken/findWhen';
 import { START_TIME, startPhone } from '../../support/phone';
 

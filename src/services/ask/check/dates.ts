@@ -1,6 +1,6 @@
 import { casual } from 'chrono-node/en';
 import type { ModelPassage } from '@/types/intelligence';
-import { FULL_WEEKDAY, MONTH, monthNumber, weekdayNumber } from '../../calendar/spoken/english';
+import { FULL_WEEKDAY, MONTH, monthNumber, weekdayNumber } from '../../english/dateWords';
 
 const DAY = String.raw`(\d\d?)(?:st|nd|rd|th)?`;
 const YEAR = String.raw`(?:,? (\d{4}))?`;

@@ -1,7 +1,8 @@
 import type { Claim, ModelPassage } from '@/types/intelligence';
+import { STOP_WORDS } from '../../english/wordLists';
+import { contentStems, joinPrefixes, stemOf } from '../../english/words';
 import { foldedWords, foldText } from '../../text/fold';
-import { ASKS_FOR_ONE, STOP_WORDS } from '../english';
-import { contentStems, joinPrefixes, stemOf } from '../words';
+import { ASKS_FOR_ONE } from '../english';
 import { withoutKnownDates } from './dates';
 import { unsupportedCodes, unsupportedNames } from './names';
 import { unsupportedNumbers } from './numbers';

@@ -1,6 +1,6 @@
+import { STOP_WORDS } from '../../english/wordLists';
+import { joinPrefixes, stemOf } from '../../english/words';
 import { foldedWords, foldText } from '../../text/fold';
-import { STOP_WORDS } from '../english';
-import { joinPrefixes, stemOf } from '../words';
 
 const CAPITALISED = /[\p{L}\d]*\p{Lu}[\p{L}\p{M}\d]*/gu;
 const OPENS_SENTENCE = /(?:^|[.!?:] )[^\p{L}\p{N}]*$/u;

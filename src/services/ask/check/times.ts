@@ -1,4 +1,4 @@
-import { numbersIn } from './numbers';
+import { numbersIn } from '../../english/numbers';
 
 const HALF_DAY = 720;
 const TIME = /\b(\d\d?)(?:(?:[:.](\d\d))? ?([ap])\.?m\b|:(\d\d)\b)/gi;

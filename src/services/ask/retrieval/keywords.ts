@@ -1,10 +1,10 @@
 import type { TextRange } from '@/types/note';
 import type { Index } from '@/types/queue';
+import { formsOf, stemOf } from '../../english/words';
 import { LIST, list } from '../../index/lists';
 import { FOREIGN_STOP_WORDS } from '../english';
 import { keyOf, PLACE_BITS } from '../passages';
 import type { Term } from '../question';
-import { formsOf, stemOf } from '../words';
 import { respellings } from './spelling';
 
 /** Words that start alike for this long are kin: "recommend", "recommendation", or a slip in one. */

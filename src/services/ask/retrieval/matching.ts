@@ -1,7 +1,7 @@
+import { STOP_WORDS } from '../../english/wordLists';
+import { stemOf } from '../../english/words';
 import { FOLDED_LETTERS } from '../../text/fold';
-import { STOP_WORDS } from '../english';
 import type { Term } from '../question';
-import { stemOf } from '../words';
 import { KIN_LENGTH } from './keywords';
 
 const WORD_OR_MARK = new RegExp(`[${FOLDED_LETTERS}]+|[.!?](?!\\S)|\\n`, 'g');

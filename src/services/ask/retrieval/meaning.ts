@@ -1,7 +1,7 @@
 import { clamp, mean, median } from 'es-toolkit/math';
+import { contentStems } from '../../english/words';
 import type { Question } from '../question';
 import type { Similarities } from '../vectors/nearest';
-import { contentStems } from '../words';
 import type { Candidate } from './keywords';
 
 /** The cosine below which a passage is not a match by its vector. */

@@ -1,5 +1,6 @@
-import { MONTH, phrase, WEEKDAY } from './english';
-import { openUtterance, type Rule, type Utterance } from './utterance';
+import { MONTH, WEEKDAY } from '../../english/dateWords';
+import { phrase } from '../../english/phrase';
+import { openUtterance, type Rule, type Utterance } from '../../english/utterance';
 
 interface ClockTime {
   hour: number;

@@ -4,9 +4,10 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { range } from 'es-toolkit/math';
+import { MONTH, monthNumber, WEEKDAY, weekdayNumber } from '../../english/dateWords';
+import { phrase } from '../../english/phrase';
+import { TAKEN, type Rule, type Utterance } from '../../english/utterance';
 import { DAY_PART } from './clockTimes';
-import { MONTH, monthNumber, phrase, WEEKDAY, weekdayNumber } from './english';
-import { TAKEN, type Rule, type Utterance } from './utterance';
 
 /** Far enough ahead for "Friday the 31st" and "29 February" to come round. */
 const YEARS_AHEAD = 5;

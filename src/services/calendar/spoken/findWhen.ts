@@ -2,13 +2,14 @@ import { addDays } from 'date-fns/addDays';
 import { isSameDay } from 'date-fns/isSameDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import type { Repeat } from '@/types/calendar';
+import { DAY, FULL_WEEKDAY, MONTH, WEEKDAY } from '../../english/dateWords';
+import { phrase } from '../../english/phrase';
+import { openUtterance, TAKEN, type Rule } from '../../english/utterance';
 import { DEFAULT_HOUR } from '../occurrences';
 import { DAY_PART, DAY_PARTS, likelyHours, NO_NOUN, takeClock, type DayPart } from './clockTimes';
 import { takeDays } from './days';
-import { FULL_WEEKDAY, MONTH, phrase, WEEKDAY } from './english';
 import { inPlainWords } from './idioms';
 import { DELAY_RULES, NOTICE } from './lengths';
-import { openUtterance, TAKEN, type Rule } from './utterance';
 
 export interface When {
   /** In the past only if the words leave no other reading. */
@@ -28,7 +29,7 @@ const HINTS: [RegExp, DayPart][] = [
   [/\b(?:wake|get up|breakfast)\b/i, 'morning'],
 ];
 /** What is left of a date or time that does not exist: "31 February", "25:70". */
-const MISREAD = phrase`\b\d\d?(?:st|nd|rd|th)? (?:of )?(?!may\b)${MONTH}\b|\b${MONTH} \d\d?(?!\d)|\bat \d\d:\d\d`;
+const MISREAD = phrase`\b${DAY} (?:of )?(?!may\b)${MONTH}\b|\b${MONTH} \d\d?(?!\d)|\bat \d\d:\d\d`;
 
 const OTHER_ZONE = new RegExp(`${TAKEN} (?:UTC|GMT|BST|CES?T|[ECMP][SD]T)\\b`);
 

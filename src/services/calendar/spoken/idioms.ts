@@ -1,4 +1,5 @@
-import { FULL_WEEKDAY, phrase } from './english';
+import { FULL_WEEKDAY } from '../../english/dateWords';
+import { phrase } from '../../english/phrase';
 
 const A_DAY = `(?:to(?:day|night|morrow)|(?:this|next) (?:week|month|morning|afternoon|evening)|(?:on |this |next )?${FULL_WEEKDAY}|in the morning)`;
 

@@ -1,6 +1,6 @@
 import { millisecondsInHour, millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
-import { phrase } from './english';
-import type { Rule } from './utterance';
+import { phrase } from '../../english/phrase';
+import type { Rule } from '../../english/utterance';
 
 const UNIT_MS: Record<string, number> = {
   h: millisecondsInHour,

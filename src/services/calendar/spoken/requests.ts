@@ -1,6 +1,8 @@
 import type { ReminderInput } from '@/types/calendar';
 import { ENGLISH } from '../../assistant/english';
-import { FULL_WEEKDAY, MONTH, NUMBER_IN_WORDS, phrase } from './english';
+import { FULL_WEEKDAY, MONTH } from '../../english/dateWords';
+import { NUMBER_IN_WORDS } from '../../english/numberWords';
+import { phrase } from '../../english/phrase';
 
 export const POLITELY = `^(?:(?:${[...ENGLISH.courtesies, ...ENGLISH.requests].join('|')}),? )*`;
 const MAKE = '(?:set up|set|add|create|make|new|schedule)(?: me)?(?: an?)?(?: new)?';

@@ -1,6 +1,6 @@
-import { numbersIn } from '../../ask/check/numbers';
-import { STOP_WORDS } from '../../ask/english';
-import { stemOf } from '../../ask/words';
+import { numbersIn } from '../../english/numbers';
+import { STOP_WORDS } from '../../english/wordLists';
+import { stemOf } from '../../english/words';
 import { foldedWords } from '../../text/fold';
 import { splitSentences } from '../../text/sentences';
 import { FILLERS, HESITATIONS, NEGATIONS, REJECTING, REPORTING } from './vocabulary';

@@ -7,8 +7,9 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
 import type { Span } from '@/types/calendar';
-import { FULL_WEEKDAY, MONTH, monthNumber, phrase, weekdayNumber } from './spoken/english';
-import { openUtterance, type Rule } from './spoken/utterance';
+import { DAY, FULL_WEEKDAY, MONTH, monthNumber, weekdayNumber } from './dateWords';
+import { phrase } from './phrase';
+import { openUtterance, type Rule } from './utterance';
 
 interface Period extends Span {
   /** Fit to follow a verb: "last week", "in March 2027". */
@@ -18,7 +19,6 @@ interface Period extends Span {
 const STARTS = { day: startOfDay, week: startOfISOWeek, month: startOfMonth, year: startOfYear };
 type Unit = keyof typeof STARTS;
 const UNIT = Object.keys(STARTS).join('|');
-const DAY = String.raw`\d\d?(?:st|nd|rd|th)?`;
 const DATE = String.raw`(?:(?:the )?${DAY} (?:of )?${MONTH}|${MONTH} (?:the )?${DAY})(?:,? \d{4})?|\d{4}-\d\d-\d\d`;
 const UNTIL = '(?:and|to|until|through)';
 const POINT = String.raw`${DATE}|${MONTH}(?: \d{4})?|(?:last )?${FULL_WEEKDAY}|today|yesterday|(?:last|this) (?:${UNIT})|\d{4}`;

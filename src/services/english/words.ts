@@ -1,6 +1,6 @@
 import { stemmer } from 'stemmer';
 import { foldedWords } from '../text/fold';
-import { STOP_WORDS, WORD_FAMILIES } from './english';
+import { STOP_WORDS, WORD_FAMILIES } from './wordLists';
 
 const FAMILIES = new Map(
   WORD_FAMILIES.flatMap((family) => family.map((word) => [stemmer(word), family] as const)),

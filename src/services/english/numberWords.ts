@@ -1,23 +1,3 @@
-const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
-const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
-
-export const FULL_WEEKDAY = '(?:sun|mon|tues|wednes|thurs|fri|satur)day';
-export const WEEKDAY = `(?:${FULL_WEEKDAY}|tues|thurs?|${WEEKDAYS.join('|')})`;
-export const MONTH = `(?:january|february|march|april|june|july|august|september|october|november|december|sept|${MONTHS.join('|')})`;
-
-const placeIn =
-  (names: string[]) =>
-  (name = '') =>
-    names.indexOf(name.slice(0, 3).toLowerCase());
-
-/** As `Date` counts them: Sunday and January are 0. */
-export const weekdayNumber = placeIn(WEEKDAYS);
-export const monthNumber = placeIn(MONTHS);
-
-/** A case-blind pattern with other patterns set into it. */
-export const phrase = (parts: TemplateStringsArray, ...insets: string[]) =>
-  new RegExp(String.raw(parts, ...insets), 'i');
-
 const CARDINALS =
   'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(
     ' ',

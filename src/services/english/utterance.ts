@@ -1,5 +1,5 @@
-import { oneLine } from '../../text/toMarkup';
-import { NUMBER_IN_WORDS, toFigures } from './english';
+import { oneLine } from '../text/toMarkup';
+import { NUMBER_IN_WORDS, toFigures } from './numberWords';
 
 /** Stands where words have been taken, so that their neighbours do not read as one phrase. */
 export const TAKEN = '\uFFFC';
