@@ -1,5 +1,6 @@
 import type { SayOptions, Source } from '@/types/assistant';
 import type { Core } from '../core';
+import { nameOf } from '../markdown/paths';
 import { ASKS_FOR_ALL } from './english';
 import { readNotes, type Found } from './excerpts';
 import { gather, overviewOf, readSection, type Overview } from './overview';
@@ -40,6 +41,14 @@ function readWidely(found: Found, cited: Source[]): Found {
   return { ...found, passages };
 }
 
+/** Where the best note is named for the question, those that link to it match only by its name. */
+function withoutSignposts(found: Found[]): Found[] {
+  const [best, ...others] = found;
+  if (!best?.note.snippet) return found;
+  const link = `[[${nameOf(best.note.path)}`;
+  return [best, ...others.filter(({ note }) => !note.body.includes(link))];
+}
+
 /** Finds what the notes hold on a question, with no help from the language model. */
 export function createLookUp({ index, device }: Core, vectors: Vectors) {
   return async (text: string, options: SayOptions = {}): Promise<Findings> => {
@@ -75,6 +84,7 @@ export function createLookUp({ index, device }: Core, vectors: Vectors) {
     const likely = found.filter(
       (each) => isMeant(each) || (scores.get(each.note.key) ?? 0) >= least,
     );
-    return { ...nothing, found, likely };
+    const isNamedForIt = (matched[0]?.titleCoverage ?? 0) > NAMED_BY_TITLE && given.length === 0;
+    return { ...nothing, found, likely: isNamedForIt ? withoutSignposts(likely) : likely };
   };
 }

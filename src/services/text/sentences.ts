@@ -1,8 +1,8 @@
 import type { TextRange } from '@/types/note';
 
-/** A long line that runs on in lower case was wrapped by an editor, and is one sentence. */
+/** Not inside a link, nor where an editor wrapped a long line that runs on in lower case. */
 const SENTENCE_END =
-  /[.!?]["”’)*_]*(?<!\b(?:Dr|Mrs?|Ms|St|Prof|No|vs|e\.g|i\.e|[A-Z])\.|(?:^|\n) *\d+\.) +(?![a-z])|[。！？]|\n(?:(?![a-z]+ )|(?<![^\n]{60}[\w,]\n))/g;
+  /[.!?]["”’)*_]*(?<!\b(?:Dr|Mrs?|Ms|St|Prof|No|vs|e\.g|i\.e|[A-Z])\.|(?:^|\n) *\d+\.) +(?![a-z]|[^[\]\n]{0,200}\][(\]])|[。！？](?![^[\]\n]{0,200}\][(\]])|\n(?:(?![a-z]+ )|(?<![^\n]{60}[\w,]\n))/g;
 
 /** Where each sentence or line stands, without the space around it. */
 export function splitSentences(text: string): TextRange[] {

@@ -101,6 +101,13 @@ test.each([
     'where did I buy tyres',
     'After a long search through every garage in town, the winter tyres were bought from Reifen Paul.',
   ],
+  [
+    'a link',
+    'Sleep.md',
+    'See [Tired? Try naps](https://example.org/a).',
+    'naps',
+    'See Tired? Try naps.',
+  ],
 ])('the best sentence is found in %s', async (_, path, text, question, quote) => {
   const phone = await phoneWith([GATE], { files: { [path]: text } });
   phone.setModel('phone');
@@ -160,6 +167,12 @@ test('a greeting is no part of the question', async () => {
   expect(
     (await phone.say('Hey, can you tell me where my passport is please?')).titles,
   ).toHaveLength(1);
+});
+
+test('a note is cited rather than a link to it', async () => {
+  const files = { '睡眠质量.md': '睡前不要喝咖啡。', '目录.md': '另见 [[睡眠质量]]' };
+  const phone = await phoneWith([], { files });
+  expect((await phone.ask('睡眠质量如何？')).quotes).toEqual(['睡前不要喝咖啡。']);
 });
 
 test('a slip in a long word is forgiven', async () => {
