@@ -15,6 +15,11 @@ it.each([
   '\u200b\nPlan',
 ])('takes the title of %j from its first words', (body) => expect(titleOf(body)).toBe('Plan'));
 
+it('keeps the stars in the title of a fact', () => {
+  const text = '---\nid: a\nkind: fact\ncreatedAt: 2027-03-01\n---\nThe password is a*b*c';
+  expect(parseNoteFile('a.md', text).title).toBe('The password is a*b*c');
+});
+
 it('leaves invisible marks out of a file’s name', () => {
   expect(['\u200b', '\u202aPlan\u202c'].map(fileNameFor)).toEqual(['Untitled', 'Plan']);
 });

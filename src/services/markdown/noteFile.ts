@@ -1,6 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import { NOTE_KINDS, type NoteFields, type NoteKind } from '@/types/note';
 import { clip, plainText } from '../text/plainText';
+import { oneLine } from '../text/toMarkup';
 import { splitFile } from './frontMatter';
 import { nameOf } from './paths';
 
@@ -34,9 +35,11 @@ export const withUnixLineEnds = (text: string) => text.replace(/\r\n?/g, '\n');
 /** Typed or shared text as a note's body holds it. */
 export const asBody = (text: string) => withUnixLineEnds(text).replaceAll('\0', '');
 
-export function titleOf(body: string): string {
+export function titleOf(body: string, kind?: NoteKind): string {
   const line = TITLE_LINE.exec(body)?.[1]?.slice(0, MAX_TITLE_LENGTH * 8) ?? '';
-  return clip(plainText(line.replace(/^#+\s*|\s#+\s*$/g, '')), MAX_TITLE_LENGTH);
+  const words = line.replace(/^#+\s*|\s#+\s*$/g, '');
+  // A fact was stated, not written in Markdown: the stars in a password are stars.
+  return clip(kind === 'fact' ? oneLine(words) : plainText(words), MAX_TITLE_LENGTH);
 }
 
 function readDate(value: unknown): number | null {
@@ -65,7 +68,7 @@ export function parseNoteFile(path: string, text: string): NoteFile {
     text,
     id,
     kind: (ours && kind) || 'note',
-    title: (opensWithTitle(body, ours) && titleOf(body)) || nameOf(path),
+    title: (opensWithTitle(body, ours) && titleOf(body, ours ? kind : 'note')) || nameOf(path),
     snippet: clip(plainText(opening.slice(0, SNIPPET_LENGTH * 3)), SNIPPET_LENGTH),
     createdAt:
       statedDate ?? readDate(fields.created) ?? readDate(fields.date) ?? readDate(nameOf(path)),
