@@ -48,9 +48,21 @@ export const remindersAround = (index: Index, start: number, end?: number) =>
 export const remindersWithIds = (index: Index, noteIds: string[]) =>
   select(index, `id IN ${LIST}`, [list(noteIds)]);
 
-/** In order of time. */
+const byTime = (a: Occurrence, b: Occurrence) =>
+  a.at - b.at || (a.reminder.title < b.reminder.title ? -1 : 1);
+
 export async function occurrencesIn(index: Index, span: Span): Promise<Occurrence[]> {
   return (await remindersAround(index, span.start, span.end))
     .flatMap((reminder) => occurrencesOf(reminder, span))
-    .sort((a, b) => a.at - b.at || (a.reminder.title < b.reminder.title ? -1 : 1));
+    .sort(byTime);
+}
+
+/** Each reminder's first that is still to come and not done. */
+export async function nextOccurrences(index: Index, now: number): Promise<Occurrence[]> {
+  return (await remindersAround(index, now))
+    .flatMap((reminder) => {
+      const coming = occurrencesOf(reminder, { start: now, limit: reminder.doneOn.length + 1 });
+      return coming.find(({ state }) => state !== 'done') ?? [];
+    })
+    .sort(byTime);
 }

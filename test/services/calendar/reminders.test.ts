@@ -291,6 +291,14 @@ it('answers what is planned from the calendar, citing each item', async () => {
   expect((await ask('What’s on Friday')).text).toBe(
     'In your calendar:\nDentist, on Friday 12 March at 09:00.',
   );
+  for (const words of [
+    'What do I need to do tomorrow?',
+    'Show my reminders for tomorrow',
+    'Am I free tomorrow evening?',
+    'What’s my next reminder?',
+  ]) {
+    expect((await ask(words))?.text, words).toBe('In your calendar:\nGym, tomorrow at 18:00.');
+  }
   const { answer } = await ask('Any reminders this week?');
   expect(answer.sources.map(({ note }) => note.title)).toEqual(['Gym', 'Dentist']);
   expect(await ask('What do I have today?')).toBeNull();

@@ -130,6 +130,7 @@ describe('said on Wednesday 10 March 2027 at 10:00', () => {
     'Remind me about the call yesterday',
     'Remember the bins go out on Tuesday',
     'What is my schedule tomorrow',
+    'Create a meeting agenda for tomorrow',
     'Remind me Ana’s birthday',
     'Remember to always lock the door',
   ])('leaves alone: %s', async (words) => expect(await say(words)).toBeNull());

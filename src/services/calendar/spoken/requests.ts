@@ -36,7 +36,7 @@ export const REQUESTS: RequestPhrase[] = [
   { pattern: phrase`${POLITELY}(?:add|put) (.*?) ?${CALENDAR}\b[:,]?(.*)`, type: 'event' },
   { pattern: phrase`${POLITELY}${MAKE} (?:calendar )?event\b[:,]?(.*)`, type: 'event' },
   {
-    pattern: phrase`${POLITELY}(?:${MAKE}|book an?) ((?:(?!note )(?:\S+ )?(?:meeting|appointment)(?! notes)|(?:call|coffee|lunch|dinner) with)\b.*)`,
+    pattern: phrase`${POLITELY}(?:${MAKE}|book an?) ((?:(?!note )(?:\S+ )?(?:meeting|appointment)(?! notes| agenda| minutes| summary)|(?:call|coffee|lunch|dinner) with)\b.*)`,
     type: 'event',
     needsTime: true,
   },
@@ -64,8 +64,11 @@ export const ASKS_TO_RECALL = phrase`\bremind me[:,]? (?:of |about )?${QUESTION}
 export const NEW_SUBJECT = phrase`${POLITELY}(?!(?:how|what) about)(?:${QUESTION}|(?:did|is|was|remind|remember)\b)`;
 
 const PLANS = '(?:reminders|events|plans|appointments)';
+const LIST_MINE = `(?:what are|(?:show|read|tell)(?: me)?|list) my (?:${PLANS}|calendar|schedule)`;
 
-export const ASKS_FOR_AGENDA = phrase`${POLITELY}(?:what(?: ${PLANS})? (?:do I have|have I got)|what(?:['’]s| is)(?: my (?:schedule|agenda))?|what are my ${PLANS}|(?:do I have |have I got )?any(?:thing| ${PLANS}))(?: (?:planned|due|to do|coming up|happening|(?:on|in) my (?:calendar|diary|schedule)|on))? (?!in )(.+?)[?.!]*$`;
+export const ASKS_WHAT_IS_NEXT = phrase`${POLITELY}(?:what|when)(?:['’]s| is) (?:my next (reminder|event)|next (?:on|in) my (?:calendar|diary))[?.!]*$`;
+
+export const ASKS_FOR_AGENDA = phrase`${POLITELY}(?:what(?: ${PLANS})? (?:do I have|do I need to do|have I got)|what(?:['’]s| is)(?: my (?:schedule|agenda))?|${LIST_MINE}|am I (?:free|busy)|(?:do I have |have I got )?any(?:thing| ${PLANS}))(?: (?:planned|due|to do|coming up|happening|(?:on|in) my (?:calendar|diary|schedule)|on))? (?!in )(.+?)[?.!]*$`;
 
 export const UNSUPPORTED_REPEAT = phrase`\b(?:every|each) (?:other (?:\w*day|week|month|year|morning|evening|night)|weekday|weekend|working day|year|hour|minute|fortnight|quarter|(?:\d+|two|three|four|five|six|ten|few|second) (?:minute|hour|day|week|month|year)s?|(?:first|second|third|fourth|last) ${FULL_WEEKDAY}|${FULL_WEEKDAY}(?:,| and| to) ${FULL_WEEKDAY})\b|${FULL_WEEKDAY} of (?:every|each) month|(?<!\b(?:about|for|of|the) )\bweek(?:day|end)s\b`;
 
