@@ -6,6 +6,7 @@ import { size, space } from '@/constants/theme';
 import { useServices } from '@/store/context';
 import { useHardwareBack } from '@/store/hardwareBack';
 import { useModelAvailability } from '@/store/model';
+import { useIsWiping } from '@/store/wipe';
 import { Beacon } from '../beacon/Beacon';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
@@ -13,7 +14,7 @@ import { Button } from '../common/Button';
 import { ProgressBar } from '../common/ProgressBar';
 import { Screen, ScreenBody } from '../common/Screen';
 import { BackButton } from '../navigation/Header';
-import { LocationSettings } from '../notes/LocationSettings';
+import { LocationChoices } from '../notes/LocationSettings';
 import { Paywall } from './Paywall';
 import { PermissionRows } from './PermissionRows';
 
@@ -55,11 +56,11 @@ const STEPS: { title: string; words: string; mood?: Mood; Choices?: ComponentTyp
   {
     title: 'Where your notes live',
     words:
-      'The app folder has no backup, and goes if you delete the app. Pick a folder of your own, such as an Obsidian vault, to keep them apart from it.',
-    Choices: LocationSettings,
+      'The app folder has no backup, and goes if you delete the app. Notes in a folder of your own stay where they are. You can change this later.',
+    Choices: LocationChoices,
   },
   {
-    title: 'Allow what you will use',
+    title: 'Allow what you need',
     words: 'Skip any of these. Starkept asks when it first needs one.',
     Choices: PhoneCheck,
   },
@@ -67,6 +68,7 @@ const STEPS: { title: string; words: string; mood?: Mood; Choices?: ComponentTyp
 
 export function Onboarding() {
   const { isOnboarded } = useServices();
+  const isWiping = useIsWiping();
   const [place, setPlace] = useState(0);
   const goBack = () => setPlace(place - 1);
   useHardwareBack(goBack, place > 0);
@@ -96,7 +98,12 @@ export function Onboarding() {
         </AppText>
         {Choices && <Choices />}
       </ScreenBody>
-      <Button label="Continue" onPress={() => setPlace(place + 1)} style={styles.next} />
+      <Button
+        label="Continue"
+        busy={isWiping}
+        onPress={() => setPlace(place + 1)}
+        style={styles.next}
+      />
     </Screen>
   );
 }

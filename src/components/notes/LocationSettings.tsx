@@ -23,6 +23,8 @@ const BRING_OR_LEAVE = [
   { value: 'leave', label: 'Leave them behind' },
 ] as const;
 
+type Place = 'app' | 'picked';
+
 const nameOf = (location: VaultLocation) => (location ? quoted(location.name) : 'the app folder');
 
 async function askAndMove({ folder, notes }: Services, to: VaultLocation) {
@@ -40,20 +42,59 @@ async function askAndMove({ folder, notes }: Services, to: VaultLocation) {
   if (reportFailure(changed)) showToast({ text: `Notes are now kept in ${nameOf(to)}` });
 }
 
-export function LocationSettings() {
+function useMove() {
   const services = useServices();
   const location = useStore(services.folder.state, (state) => state.location);
-  const [isChoosing, setIsChoosing] = useState(false);
   const { mutate: moveTo, isPending } = useMutation({
-    async mutationFn(place: 'app' | 'picked') {
-      setIsChoosing(false);
+    async mutationFn(place: Place) {
       const to = place === 'picked' ? await services.device.vaults.pickFolder() : null;
       if (place === 'picked' ? to : location) await askAndMove(services, to);
     },
     onError: (error) => reportFailure(storageFailure(error)),
   });
-  const tick = <Icon name="checkmark" color={colors.green} />;
+  return { location, moveTo, isPending };
+}
 
+function Places({ location, onChoose }: { location: VaultLocation; onChoose(place: Place): void }) {
+  const tick = <Icon name="checkmark" color={colors.green} />;
+  return (
+    <>
+      <ListRow
+        icon="phone-portrait-outline"
+        title="App folder"
+        detail="On this phone, and visible in Files"
+        trailing={!location && tick}
+        onPress={() => onChoose('app')}
+      />
+      <ListRow
+        icon="folder-open-outline"
+        title={location ? 'Pick another folder' : 'Pick a folder'}
+        detail={location ? `Now in ${nameOf(location)}` : 'Such as an Obsidian vault'}
+        trailing={location && tick}
+        onPress={() => onChoose('picked')}
+      />
+    </>
+  );
+}
+
+/** Both places in plain view, for onboarding. */
+export function LocationChoices() {
+  const { location, moveTo, isPending } = useMove();
+  return (
+    <>
+      <Places location={location} onChoose={(place) => isPending || moveTo(place)} />
+      <FolderNotice />
+    </>
+  );
+}
+
+export function LocationSettings() {
+  const { location, moveTo, isPending } = useMove();
+  const [isChoosing, setIsChoosing] = useState(false);
+  function closeAndMove(place: Place) {
+    setIsChoosing(false);
+    moveTo(place);
+  }
   return (
     <>
       <ListRow
@@ -72,20 +113,7 @@ export function LocationSettings() {
       <FolderNotice activity={isPending ? 'Changing folder' : undefined} />
       {isChoosing && (
         <Sheet title="Notes location" onClose={() => setIsChoosing(false)}>
-          <ListRow
-            icon="phone-portrait-outline"
-            title="App folder"
-            detail="On this phone, and visible in Files"
-            trailing={!location && tick}
-            onPress={() => moveTo('app')}
-          />
-          <ListRow
-            icon="folder-open-outline"
-            title={location ? 'Pick another folder' : 'Pick a folder'}
-            detail={location ? `Now in ${nameOf(location)}` : 'Such as an Obsidian vault'}
-            trailing={location && tick}
-            onPress={() => moveTo('picked')}
-          />
+          <Places location={location} onChoose={closeAndMove} />
         </Sheet>
       )}
     </>

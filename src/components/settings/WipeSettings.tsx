@@ -1,10 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { colors } from '@/constants/colors';
 import type { WipeOptions } from '@/services/ownership/wipe';
 import { useServices } from '@/store/context';
 import { choose, confirm } from '@/store/dialogs';
-import { queryClient } from '@/store/live';
 import { reportFailure, showToast } from '@/store/toasts';
+import { useIsWiping, useWipe } from '@/store/wipe';
 import type { VaultLocation } from '@/types/storage';
 import { ListRow } from '../common/ListRow';
 
@@ -34,13 +33,13 @@ async function askWhatToWipe(location: VaultLocation): Promise<WipeOptions | nul
 }
 
 export function WipeSettings() {
-  const { ownership, folder } = useServices();
-  const wiping = useMutation({ mutationFn: ownership.wipe });
+  const { folder } = useServices();
+  const wipe = useWipe();
+  const isWiping = useIsWiping();
 
   async function askAndWipe() {
     const options = await askWhatToWipe(folder.state.getState().location);
-    if (!options || !reportFailure(await wiping.mutateAsync(options))) return;
-    queryClient.clear();
+    if (!options || !reportFailure(await wipe(options))) return;
     showToast({ text: 'Everything has been wiped' });
   }
 
@@ -49,8 +48,8 @@ export function WipeSettings() {
       icon="trash-outline"
       color={colors.red}
       title="Wipe data"
-      detail={wiping.isPending ? 'Wiping…' : 'Remove everything that Starkept made'}
-      onPress={wiping.isPending ? undefined : askAndWipe}
+      detail={isWiping ? 'Wiping…' : 'Remove everything that Starkept made'}
+      onPress={isWiping ? undefined : askAndWipe}
     />
   );
 }
