@@ -39,7 +39,7 @@ export default function CalendarScreen() {
     <Screen isTab>
       <Header
         title="Calendar"
-        status={isSubscribed ? 'Reminders and events' : 'Read-only with no subscription'}
+        status={isSubscribed ? 'Reminders and events' : 'Read-only'}
         trailing={
           <IconButton label="New reminder or event" icon="add" tone="primary" onPress={add} />
         }

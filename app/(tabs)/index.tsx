@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { ReadOnlyNotice } from '@/components/access/ReadOnlyNotice';
 import { AppText } from '@/components/common/AppText';
 import { NotLoaded } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
@@ -9,15 +10,21 @@ import { ActionDock } from '@/components/notes/ActionDock';
 import { FolderNotice } from '@/components/notes/FolderNotice';
 import { space } from '@/constants/theme';
 import { counted } from '@/services/text/counted';
+import { useListenState } from '@/store/listen';
 import { useLive } from '@/store/live';
 import { openNewNote, useIsSubscribed, useSubscribersOnly } from '@/store/navigation';
 import { useFolderMood } from '@/store/notes';
+
+const openListen = () => router.push('/listen');
 
 export default function HomeScreen() {
   const subscribersOnly = useSubscribersOnly();
   const query = useLive(['graph'], ({ graph }) => graph.load(), { keepPrevious: true });
   const contents = query.data;
-  const detail = useIsSubscribed() ? counted(contents?.hubCount ?? 0, 'hub') : 'Read-only';
+  const isSubscribed = useIsSubscribed();
+  // A recording outlives a subscription that lapses during it.
+  const isListening = useListenState(({ phase }) => phase !== 'idle');
+  const detail = isSubscribed ? counted(contents?.hubCount ?? 0, 'hub') : 'Read-only';
 
   return (
     <Screen isTab>
@@ -34,12 +41,13 @@ export default function HomeScreen() {
           </AppText>
         )}
         <FolderNotice />
+        {!isSubscribed && <ReadOnlyNotice />}
       </View>
       <ActionDock
         wide={{
           label: 'Listen',
           icon: 'mic-outline',
-          onPress: subscribersOnly(() => router.push('/listen')),
+          onPress: isListening ? openListen : subscribersOnly(openListen),
         }}
         round={{ label: 'New note', icon: 'add', onPress: subscribersOnly(openNewNote) }}
       />

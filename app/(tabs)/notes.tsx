@@ -63,7 +63,7 @@ export default function NotesScreen() {
           ))}
         </ChipRow>
         <FolderNotice>
-          <Chip label="Open Settings" onPress={() => router.navigate('/settings')} />
+          <Chip label="Change folder" onPress={() => router.navigate('/settings')} />
         </FolderNotice>
         <ScreenshotNotice />
       </View>

@@ -45,7 +45,7 @@ export default function SpendingScreen() {
     <Screen isTab>
       <Header
         title="Spending"
-        status={isSubscribed ? 'Added up on this phone' : 'Read-only with no subscription'}
+        status={isSubscribed ? 'Added up on this phone' : 'Read-only'}
         trailing={<IconButton label="New purchase" icon="add" tone="primary" onPress={add} />}
       />
       {totals ? (

@@ -16,13 +16,14 @@ export const size = {
   button: 52,
   header: 64,
   beaconSmall: 112,
-  beaconMedium: 160,
   beacon: 176,
   beaconLarge: 232,
   /** The widest that a dialog or a centred paragraph grows. */
   column: 340,
   /** Below this width, a screen leaves out what is only decoration. */
   narrowScreen: 360,
+  /** Below this height, it draws its picture small. */
+  shortScreen: 750,
 } as const;
 
 export const opacity = { tint: 0.14, disabled: 0.45, pressed: 0.65 } as const;

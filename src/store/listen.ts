@@ -7,6 +7,9 @@ import { queryClient, useLive } from './live';
 export const useListenState = <Part>(select: (state: ListenState) => Part) =>
   useStore(useServices().listen.state, select);
 
+export const useIsBeingRecorded = (noteId: string) =>
+  useListenState(({ phase, meetingId }) => phase !== 'idle' && meetingId === noteId);
+
 export function useSpeechLanguage() {
   const { listen, device } = useServices();
   const tag = useStore(listen.language);

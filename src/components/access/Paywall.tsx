@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
-import { space } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
 import { useServices } from '@/store/context';
 import { useLive } from '@/store/live';
 import { useIsSubscribed } from '@/store/navigation';
@@ -15,11 +15,14 @@ import { IconButton } from '../common/IconButton';
 import { Screen, ScreenBody } from '../common/Screen';
 import { PaywallPitch } from './PaywallPitch';
 import { PLAN_WORDS, PlanCard } from './PlanCard';
+import { TermsSheet } from './TermsSheet';
 
 /** `onDone` runs when it is closed, and as soon as there is a subscription. */
 export function Paywall({ onDone }: { onDone(): void }) {
   const { subscription } = useServices();
   const [chosenId, setChosenId] = useState<PlanId>('yearly');
+  const [isShort, setIsShort] = useState(false);
+  const [showsTerms, setShowsTerms] = useState(false);
   const offer = useLive(['plans'], subscription.getPlans, { readsIndex: false });
   const order = useMutation({
     mutationFn: (what: PlanId | 'restore') =>
@@ -38,8 +41,10 @@ export function Paywall({ onDone }: { onDone(): void }) {
 
   return (
     <Screen>
-      <ScreenBody>
-        <PaywallPitch />
+      <ScreenBody
+        onLayout={({ nativeEvent }) => setIsShort(nativeEvent.layout.height < size.shortScreen)}
+      >
+        <PaywallPitch isCompact={isShort} />
         <IconButton label="Close" icon="close" onPress={onDone} style={styles.close} />
         {!offer.data && <ActivityIndicator aria-label="Loading prices" color={colors.violetText} />}
         {offer.data?.ok === false && (
@@ -75,14 +80,18 @@ export function Paywall({ onDone }: { onDone(): void }) {
             </AppText>
           </>
         )}
-        <Button
-          label="Restore"
-          tone="quiet"
-          busy={order.isPending && order.variables === 'restore'}
-          disabled={order.isPending}
-          onPress={() => order.mutate('restore')}
-        />
+        <View style={styles.smallPrint}>
+          <Button
+            label="Restore"
+            tone="quiet"
+            busy={order.isPending && order.variables === 'restore'}
+            disabled={order.isPending}
+            onPress={() => order.mutate('restore')}
+          />
+          <Button label="Terms and privacy" tone="quiet" onPress={() => setShowsTerms(true)} />
+        </View>
       </ScreenBody>
+      {showsTerms && <TermsSheet onClose={() => setShowsTerms(false)} />}
     </Screen>
   );
 }
@@ -95,5 +104,11 @@ const SETBACK_TONES: Record<string, 'info' | 'waiting'> = {
 
 const styles = StyleSheet.create({
   close: { position: 'absolute', top: space.md, right: space.lg },
-  plans: { flexGrow: 1, gap: space.sm, marginBottom: space.sm },
+  smallPrint: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginVertical: -space.sm,
+  },
+  plans: { gap: space.sm, marginBottom: space.sm },
 });

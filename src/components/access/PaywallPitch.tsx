@@ -20,14 +20,14 @@ const PITCHES = {
 const ICONS = ['mic-outline', 'sparkles-outline'] as const;
 
 /** Promises only what this phone can do. */
-export function PaywallPitch() {
+export function PaywallPitch({ isCompact }: { isCompact: boolean }) {
   const model = useModelAvailability();
-  if (!model) return null;
+  if (!model) return <View style={styles.pitch} />;
   const { headline, promises } = model.ok ? PITCHES.withModel : PITCHES.withoutModel;
   return (
     <View style={styles.pitch}>
       <View style={styles.top}>
-        <Beacon size={size.beaconMedium} />
+        <Beacon size={isCompact ? size.beaconSmall : size.beaconLarge} />
         <AppText variant="display" role="heading" centered>
           {headline}
         </AppText>
@@ -50,7 +50,14 @@ export function PaywallPitch() {
 }
 
 const styles = StyleSheet.create({
-  pitch: { gap: space.sm, marginBottom: space.md },
+  pitch: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    maxWidth: '100%',
+    justifyContent: 'center',
+    gap: space.sm,
+    marginBottom: space.md,
+  },
   top: { alignItems: 'center', gap: space.xs, marginBottom: space.sm },
   promise: {
     flexDirection: 'row',
@@ -58,5 +65,5 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingHorizontal: space.sm,
   },
-  words: { flex: 1 },
+  words: { flexShrink: 1 },
 });
