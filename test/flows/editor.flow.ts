@@ -54,9 +54,9 @@ test('the bar formats and links, and the link leads both ways', async ({ app, pa
   );
 
   await app.button('Lisbon').click();
-  await expect(app.text('Place · 2 notes')).toBeVisible();
+  await expect(app.phone.getByRole('dialog')).toContainText(/Place\s*2 notes/);
   await app.button('Close').click();
-  await app.button('Reading view').click();
+  await app.button('Done').click();
   await app.phone.getByRole('link', { name: 'Bakeries' }).click();
   await expect(app.text('What links here')).toBeVisible();
   await expect(rowOf(app, 'Trip')).toBeVisible();

@@ -1,4 +1,3 @@
-import { colors } from '@/constants/colors';
 import { KIND_LOOKS, type Mood } from '@/constants/looks';
 import { shortWhen } from '@/services/text/times';
 import { useServices } from '@/store/context';
@@ -38,15 +37,10 @@ export function EditorHeader({ state: { note, status, text }, isEditable, onDone
       leading={<BackButton />}
       trailing={
         <>
-          {onDone && !isBlank && (
-            <IconButton
-              label="Reading view"
-              icon="book-outline"
-              iconColor={colors.violetText}
-              onPress={onDone}
-            />
-          )}
           {note && <IconButton label="More" icon="ellipsis-horizontal" onPress={onMenu} />}
+          {onDone && !isBlank && (
+            <IconButton label="Done" icon="checkmark" tone="primary" onPress={onDone} />
+          )}
         </>
       }
     />

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { colors } from '@/constants/colors';
 import { NOTE_TEXT } from '@/constants/notes';
-import { space } from '@/constants/theme';
+import { BAR_TEXT_SCALE, size, space } from '@/constants/theme';
 import {
   caretAt,
   continueList,
@@ -13,6 +14,9 @@ import { useServices } from '@/store/context';
 import { quoted } from '@/store/notes';
 import { showToast } from '@/store/toasts';
 import type { NoteSummary, TextRange } from '@/types/note';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
 import { BareInput } from '../common/TextField';
 import { NameChips } from '../notes/NameChips';
 import { NotePicker } from '../notes/NotePicker';
@@ -71,23 +75,36 @@ export function Writing({ note, text, hasTitle, startAt, onChange }: Props) {
 
   return (
     <>
-      <BareInput
-        ref={input}
-        aria-label="Note"
-        placeholder="Start with a title"
-        multiline
-        autoFocus={startAt === 0}
-        value={text}
-        selection={placed}
-        onChangeText={type}
-        onKeyPress={({ nativeEvent }) => {
-          if (nativeEvent.key === 'Enter') returnPressedAt.current = selection.current.start;
-        }}
-        onSelectionChange={({ nativeEvent }) => {
-          selection.current = nativeEvent.selection;
-        }}
-        style={styles.input}
-      />
+      <Card style={styles.page}>
+        <View style={styles.caption}>
+          <Icon name="document-text-outline" color={colors.violetText} size={size.iconSmall} />
+          <AppText
+            variant={note ? 'amount' : 'secondary'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            style={styles.title}
+          >
+            {note?.title ?? 'The first line is the title'}
+          </AppText>
+        </View>
+        <BareInput
+          ref={input}
+          aria-label="Note"
+          placeholder="Write something down"
+          multiline
+          autoFocus={startAt === 0}
+          value={text}
+          selection={placed}
+          onChangeText={type}
+          onKeyPress={({ nativeEvent }) => {
+            if (nativeEvent.key === 'Enter') returnPressedAt.current = selection.current.start;
+          }}
+          onSelectionChange={({ nativeEvent }) => {
+            selection.current = nativeEvent.selection;
+          }}
+          style={styles.input}
+        />
+      </Card>
       <View style={styles.foot}>
         {note && <NameChips note={note} />}
         <FormatBar
@@ -103,10 +120,27 @@ export function Writing({ note, text, hasTitle, startAt, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
+  page: {
+    flex: 1,
+    marginHorizontal: space.lg,
+    marginVertical: space.sm,
+    padding: 0,
+    overflow: 'hidden',
+  },
+  caption: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderBottomWidth: size.line,
+    borderBottomColor: colors.border,
+  },
+  title: { flex: 1 },
   input: {
     ...NOTE_TEXT,
     flex: 1,
-    padding: space.lg,
+    padding: space.md,
     textAlignVertical: 'top',
   },
   foot: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm },

@@ -42,9 +42,10 @@ export function NameSheet({ entity, onClose }: { entity: CountedEntity; onClose(
     <Sheet title={entity.name} onClose={onClose} tall={isLong}>
       <View style={styles.summary}>
         <IconTile {...look} />
-        <AppText variant="secondary" style={styles.fill}>
-          {look.label} · {counted(entity.noteCount, 'note')}
-        </AppText>
+        <View style={styles.grow}>
+          <AppText variant="control">{look.label}</AppText>
+          <AppText variant="secondary">{counted(entity.noteCount, 'note')}</AppText>
+        </View>
         <Chip label="Ask about this" icon="sparkles-outline" selected onPress={ask} />
       </View>
       {!notes ? (
@@ -63,6 +64,6 @@ export function NameSheet({ entity, onClose }: { entity: CountedEntity; onClose(
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  fill: { flex: 1 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  grow: { flexGrow: 1 },
 });
