@@ -41,6 +41,7 @@ export function Screen({ isTab, children }: Props) {
 export function ScreenBody({ contentContainerStyle, ...rest }: ScrollViewProps) {
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       {...rest}
       contentContainerStyle={[styles.body, contentContainerStyle]}

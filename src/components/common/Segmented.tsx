@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
-import { radius, size, space } from '@/constants/theme';
+import { BAR_TEXT_SCALE, radius, size, space } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Touchable } from './Touchable';
@@ -34,7 +34,12 @@ export function Segmented<Value extends string>({
             style={styles.target}
           >
             <View style={[styles.segment, isChosen && styles.chosen]}>
-              <AppText variant="control" color={isChosen ? colors.text : colors.textSoft} centered>
+              <AppText
+                variant="control"
+                color={isChosen ? colors.text : colors.textSoft}
+                centered
+                maxFontSizeMultiplier={BAR_TEXT_SCALE}
+              >
                 {option.label}
               </AppText>
             </View>
@@ -46,8 +51,9 @@ export function Segmented<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: 0 },
-  target: { flex: 1, padding: space.xs },
+  track: { flexDirection: 'row', flexWrap: 'wrap', padding: 0 },
+  // Sized by their words, so that large text never breaks one.
+  target: { flexGrow: 1, padding: space.xs },
   segment: {
     flexGrow: 1,
     minHeight: size.chip,

@@ -19,7 +19,7 @@ import { SourceToggle } from './SourceToggle';
 import { SpeechBanner } from './SpeechBanner';
 
 const HINTS: Record<LiveSource, string> = {
-  mic: 'For a meeting, a lecture or a class.\nIt carries on with the phone locked.\nTell people that you are recording.',
+  mic: 'For a meeting, a lecture or a class. It carries on with the phone locked. Tell people that you are recording.',
   systemAudio:
     'Your phone will ask to share the screen. Only the sound is kept. Then go to your call, and tell people that you are recording.',
 };
@@ -44,7 +44,7 @@ export function ReadyView({ onImported }: { onImported(meetingId: string): void 
         <Banner tone="failed" title="Listen could not start" message={refusal.message}>
           {refusal.reason === 'denied' && (
             <Chip
-              label="Open settings"
+              label="Open Settings"
               icon="settings-outline"
               onPress={device.permissions.openSettings}
             />

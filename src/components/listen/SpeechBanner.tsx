@@ -44,7 +44,7 @@ export function SpeechBanner({ language, isForDictation }: Props) {
     >
       {problem.reason === 'denied' ? (
         <Chip
-          label="Open settings"
+          label="Open Settings"
           icon="settings-outline"
           onPress={device.permissions.openSettings}
         />

@@ -1,5 +1,5 @@
 import { clamp, sumBy } from 'es-toolkit/math';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { TABLE_COLUMN } from '@/constants/notes';
 import { radius, size, space } from '@/constants/theme';
@@ -9,10 +9,11 @@ import { Spans } from './Spans';
 
 export function Table({ cells, align }: Extract<Block, { type: 'table' }>) {
   const { perCharacter, narrowest, widest } = TABLE_COLUMN;
+  const { fontScale } = useWindowDimensions();
   const columns = align.map((textAlign, column) => {
     const lengths = cells.map((row) => sumBy(row[column] ?? [], ({ text }) => text.length));
     const width = clamp(Math.max(...lengths) * perCharacter + 2 * space.md, narrowest, widest);
-    return { width, textAlign: textAlign ?? undefined };
+    return { width: width * fontScale, textAlign: textAlign ?? undefined };
   });
   return (
     <ScrollView horizontal tabIndex={0} style={styles.frame} contentContainerStyle={styles.grow}>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { colors } from '@/constants/colors';
 import { space } from '@/constants/theme';
 import { hasNotes } from '@/services/meetings/writing/keepEdits';
 import { useServices } from '@/store/context';
@@ -32,7 +33,13 @@ export function Summary({ note, meeting }: MeetingProps) {
         </AppText>
         <CorrectButton label="Correct the summary" onPress={() => setIsCorrecting(true)} />
       </Card>
-      <Button label="Ask about this meeting" tone="plain" icon="sparkles-outline" onPress={ask} />
+      <Button
+        label="Ask about this meeting"
+        tone="plain"
+        icon="sparkles-outline"
+        iconColor={colors.cyan}
+        onPress={ask}
+      />
       {isCorrecting && (
         <CorrectionSheet
           title="Correct the summary"

@@ -2,11 +2,12 @@ import { StyleSheet, View, type PressableProps } from 'react-native';
 import { useStore } from 'zustand';
 import { colors } from '@/constants/colors';
 import { KIND_LOOKS } from '@/constants/looks';
-import { space } from '@/constants/theme';
+import { BAR_TEXT_SCALE, space } from '@/constants/theme';
 import { shortWhen } from '@/services/text/times';
 import { useServices } from '@/store/context';
+import { useIsBeingRecorded } from '@/store/listen';
 import { openNote } from '@/store/navigation';
-import type { MarkedText, NoteSummary } from '@/types/note';
+import type { MarkedText, NoteKind, NoteSummary } from '@/types/note';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Marked } from '../common/Marked';
@@ -22,8 +23,21 @@ interface Props extends Pick<PressableProps, OtherActions> {
   onPress?(note: NoteSummary): unknown;
 }
 
+/** For a note that is all title. */
+const IN_PLACE_OF_SNIPPET: Partial<Record<NoteKind, string>> = {
+  fact: 'Remembered for you',
+  note: 'No more text',
+};
+
 function SecondLine({ note, snippet }: Pick<Props, 'note' | 'snippet'>) {
   const step = useStore(useServices().queue.progress, (progress) => progress[note.id]?.label);
+  if (useIsBeingRecorded(note.id)) {
+    return (
+      <AppText variant="secondary" color={colors.cyan}>
+        Still recording
+      </AppText>
+    );
+  }
   if (note.status === 'failed') {
     return (
       <AppText variant="secondary" color={colors.red}>
@@ -35,7 +49,7 @@ function SecondLine({ note, snippet }: Pick<Props, 'note' | 'snippet'>) {
   const words = snippet?.text ? (
     <Marked {...snippet} />
   ) : (
-    note.snippet || KIND_LOOKS[note.kind].label
+    note.snippet || IN_PLACE_OF_SNIPPET[note.kind] || KIND_LOOKS[note.kind].label
   );
   return (
     <AppText variant="secondary" numberOfLines={1} color={isProcessing ? colors.gold : undefined}>
@@ -50,11 +64,13 @@ export function NoteRow({ note, title, snippet, onPress = openNote, ...rest }: P
     <Card {...rest} onPress={() => onPress(note)} style={styles.row}>
       <NoteTile note={note} />
       <View style={styles.fill}>
-        <View style={styles.row}>
-          <AppText variant="strong" numberOfLines={1} style={styles.fill}>
+        <View style={styles.firstLine}>
+          <AppText variant="strong" numberOfLines={2} style={styles.fill}>
             {title ? <Marked {...title} /> : note.title}
           </AppText>
-          <AppText variant="time">{shortWhen(note.updatedAt, clock.now())}</AppText>
+          <AppText variant="time" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            {shortWhen(note.updatedAt, clock.now())}
+          </AppText>
         </View>
         <SecondLine note={note} snippet={snippet} />
       </View>
@@ -64,5 +80,6 @@ export function NoteRow({ note, title, snippet, onPress = openNote, ...rest }: P
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  firstLine: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
   fill: { flex: 1 },
 });

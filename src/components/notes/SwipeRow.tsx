@@ -3,9 +3,11 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { colors, faded } from '@/constants/colors';
 import { opacity, radius, size, space } from '@/constants/theme';
+import { useIsBeingRecorded } from '@/store/listen';
 import { askAbout, openNote } from '@/store/navigation';
 import { useDeleteNote, type ListedNote } from '@/store/notes';
 import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
 import { LinkPicker } from './LinkPicker';
 import { NoteMenu } from './NoteMenu';
 import { NoteRow } from './NoteRow';
@@ -23,6 +25,7 @@ const drawBin = () => (
 export const SwipeRow = memo(function SwipeRow(listed: ListedNote) {
   const { note } = listed;
   const deleteNote = useDeleteNote();
+  const isBeingRecorded = useIsBeingRecorded(note.id);
   const swipeable = useRef<SwipeableMethods>(null);
   // A pointer that is let go after a swipe also counts as a press.
   const isSwiped = useRef(false);
@@ -36,26 +39,32 @@ export const SwipeRow = memo(function SwipeRow(listed: ListedNote) {
 
   return (
     <View>
-      <Swipeable
-        ref={swipeable}
-        renderRightActions={drawBin}
-        onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
-        onSwipeableWillOpen={remove}
-        onSwipeableClose={() => (isSwiped.current = false)}
-      >
-        <NoteRow
-          {...listed}
-          onPress={() => isSwiped.current || openNote(note)}
-          onLongPress={() => {
-            Keyboard.dismiss();
-            if (!isSwiped.current) setSheet('menu');
-          }}
-          accessibilityActions={SPOKEN_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'delete' && remove()
-          }
-        />
-      </Swipeable>
+      <View style={styles.row}>
+        <Swipeable
+          containerStyle={styles.fill}
+          ref={swipeable}
+          renderRightActions={drawBin}
+          onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+          onSwipeableWillOpen={remove}
+          onSwipeableClose={() => (isSwiped.current = false)}
+        >
+          <NoteRow
+            {...listed}
+            onPress={() => isSwiped.current || openNote(note)}
+            onLongPress={() => {
+              Keyboard.dismiss();
+              if (!isSwiped.current) setSheet('menu');
+            }}
+            accessibilityActions={SPOKEN_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) =>
+              nativeEvent.actionName === 'delete' && remove()
+            }
+          />
+        </Swipeable>
+        {note.status === 'processing' && !isBeingRecorded && (
+          <IconButton label={`Remove ${note.title}`} icon="trash-outline" onPress={remove} />
+        )}
+      </View>
       {note.status === 'failed' && (
         <View role="group" aria-label={note.title} style={styles.waysOut}>
           <RetryOrRemove id={note.id} onRemove={remove} />
@@ -76,6 +85,8 @@ export const SwipeRow = memo(function SwipeRow(listed: ListedNote) {
 });
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  fill: { flex: 1 },
   bin: {
     justifyContent: 'center',
     marginLeft: space.sm,
