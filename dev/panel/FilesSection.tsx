@@ -4,7 +4,7 @@ import { decodeText, encodeText } from '@/services/markdown/noteFile';
 import { pickFromComputer } from '../browser/systemUi';
 import { rootOf } from '../standins/vaults';
 import { Action, Prompt, Section, Toggle } from './controls';
-import { useWorld, type World } from './world';
+import { skipSetUp, useWorld, type World } from './world';
 
 /** Works on a copy, so the folder on the computer is never changed. */
 async function openFolderFromComputer({ device, services }: World) {
@@ -19,6 +19,7 @@ async function openFolderFromComputer({ device, services }: World) {
     modifiedAt: file.lastModified,
   }));
   await device.disk.write(...(await Promise.all(entries)));
+  await skipSetUp({ device, services });
   await services.folder.changeLocation(location, { bringNotes: false });
 }
 

@@ -40,7 +40,7 @@ function Panel() {
           run={() => openSampleLibrary(world).then(() => setIsOpen(false))}
         />
         <ul>
-          <li>Ask “When do the new prices start?”</li>
+          <li>Ask “What did we decide about prices?”</li>
           <li>Tell Ask “Remember the bins go out on Tuesday”</li>
           <li>Tap Listen, then the beacon: a sample meeting plays</li>
           <li>Drag the graph, and tap Lisbon</li>

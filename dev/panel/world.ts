@@ -14,3 +14,12 @@ export function useWorld(): World {
   if (!world) throw new Error('A section must be mounted inside the panel.');
   return world;
 }
+
+/** Goes past onboarding and the Paywall, on a trial. */
+export async function skipSetUp({ device, services }: World) {
+  if (!services.subscription.isActive()) {
+    device.billing.setEntitlement('trial');
+    await services.subscription.refresh();
+  }
+  await services.isOnboarded.set(true);
+}

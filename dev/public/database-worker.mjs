@@ -4,6 +4,11 @@ import { sqlOn } from './sql.mjs';
 const SQLITE = './vendor/sqlite/sqlite3.mjs';
 const FILE = '/index.db';
 
+// SQLite warns that it cannot set up its other kind of storage, which is not used here.
+globalThis.sqlite3ApiConfig = {
+  warn: (...words) => /install OPFS sqlite3_vfs/.test(words[0]) || console.warn(...words),
+};
+
 // After a reload, the last page's worker may hold the files a moment longer.
 const storage = new Promise((granted) =>
   navigator.locks.request('database', () => new Promise(() => granted())),

@@ -40,6 +40,9 @@ body {
   /* Phones do not hint text. */
   text-rendering: geometricPrecision;
 }
+#phone [role='dialog'] {
+  outline: none;
+}
 #root {
   display: flex;
   height: 100%;

@@ -10,6 +10,7 @@
     />
     <link rel="stylesheet" href="/frame.css" />
     <link rel="stylesheet" href="/panel.css" />
+    <script type="module" src="/dialog-keys.mjs"></script>
   </head>
   <body>
     <main id="phone">

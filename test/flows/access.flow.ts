@@ -2,24 +2,23 @@ import { readFileSync } from 'node:fs';
 import JSZip from 'jszip';
 import { expect, test } from '../support/flow';
 
-async function continueTimes(app, times) {
-  for (let step = 0; step < times; step++) await app.button('Continue').click();
-}
-
 test('from first launch through a purchase to Home', async ({ app }) => {
   await app.install();
   await expect(app.text('A second brain')).toBeVisible();
   await app.expectAccessible();
-  await continueTimes(app, 3);
+  await app.continueTimes(3);
   await expect(app.text('The app folder has no backup')).toBeVisible();
-  await continueTimes(app, 1);
+  await app.continueTimes(1);
   await app.button(/^Microphone/).click();
   await expect(app.text('Allowed')).toBeVisible();
   await app.expectAccessible();
-  await continueTimes(app, 1);
+  await app.continueTimes(1);
 
   await expect(app.text('€39.99 / year')).toBeVisible();
   await app.expectAccessible();
+  await app.button('Terms and privacy').click();
+  await expect(app.text('The plan renews unless you cancel')).toBeVisible();
+  await app.button('Close').last().click();
   await app.button('Restore').click();
   await expect(app.text('nothing to restore')).toBeVisible();
   const store = (await app.panel('Store')).getByLabel('The store');
@@ -51,9 +50,9 @@ test('a phone without the model is told so, and promised only what works', async
       message: 'This phone cannot.',
     });
   });
-  await continueTimes(app, 4);
+  await app.continueTimes(4);
   await expect(app.text('Needs on-device intelligence')).toBeVisible();
-  await continueTimes(app, 1);
+  await app.continueTimes(1);
   await expect(app.text('Meetings recorded and transcribed')).toBeVisible();
   await expect(app.text('Answers that show their source')).toBeHidden();
   await app.button('Close').click();
@@ -95,7 +94,7 @@ test('export gives a zip, and a wipe leads back through onboarding to an empty H
   await app.expectAccessible();
   await app.button('Wipe everything').click();
   await expect(app.text('Everything has been wiped')).toBeVisible();
-  await continueTimes(app, 5);
+  await app.continueTimes(5);
   await expect(app.phone.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
   await expect(app.text('Your brain is empty')).toBeVisible();
 });

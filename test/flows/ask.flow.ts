@@ -9,18 +9,13 @@ async function openAsk(app) {
   await app.openTab('Ask');
 }
 
-async function send(app, words) {
-  await app.field('Ask or remember').fill(words);
-  await app.button('Send').click();
-}
-
 const card = (app, name) => app.phone.getByRole('button', { name });
 const setModel = (app, model) =>
   app.run(({ device }, model) => device.intelligence.switches.setState({ model }), model);
 
 test('check 4: the answer holds the code, and its source card opens the note', async ({ app }) => {
   await openAsk(app);
-  await send(app, 'what is the gate code');
+  await app.send('what is the gate code');
   await expect(app.text(/^It is 7781/)).toBeVisible();
   await app.expectAccessible();
   await app.button('Copy the answer').click();
@@ -32,7 +27,7 @@ test('check 4: the answer holds the code, and its source card opens the note', a
 
 test('check 5: a question with no match says that nothing is saved', async ({ app }) => {
   await openAsk(app);
-  await send(app, 'where is my bike');
+  await app.send('where is my bike');
   await expect(app.text('Nothing saved about that yet.')).toBeVisible();
   await app.button('Save as a note').click();
   await expect(app.page).toHaveURL(/\/note\//);
@@ -43,9 +38,9 @@ test('a fact is remembered in its own words, answers a question, and can be undo
   app,
 }) => {
   await openAsk(app);
-  await send(app, 'Remember the spare key is with Tom');
+  await app.send('Remember the spare key is with Tom');
   await expect(app.button('Edit')).toBeVisible();
-  await send(app, 'who has the spare key?');
+  await app.send('who has the spare key?');
   await expect(card(app, /The spare key is with Tom/)).toBeVisible();
   await app.button('Undo').click();
   await expect(app.text('Undone')).toBeVisible();
@@ -60,7 +55,7 @@ test('a slow answer can be stopped, and with no model the best sentences show', 
   await app.button('Stop').click();
   await expect(app.text('Stopped.')).toBeVisible();
   await setModel(app, 'switchedOff');
-  await send(app, 'what is the gate code');
+  await app.send('what is the gate code');
   await expect(app.text('Needs on-device intelligence')).toBeVisible();
   await expect(card(app, /It is 7781/)).toBeVisible();
   await app.expectAccessible();
@@ -84,7 +79,7 @@ test('a spoken question gets a spoken answer, unless muted or denied', async ({ 
 
   await app.run(({ device }) => device.permissions.states.setState({ microphone: 'denied' }));
   await app.button('Speak').click();
-  await expect(app.button('Open settings')).toBeVisible();
+  await expect(app.button('Open Settings')).toBeVisible();
 });
 
 test('a link fills the input and sends nothing, and can confine Ask to one note', async ({
@@ -98,7 +93,7 @@ test('a link fills the input and sends nothing, and can confine Ask to one note'
   await app.button('Send').click();
   await expect(card(app, /The code is 42/)).toBeVisible();
   await card(app, 'About “Shed”').click();
-  await send(app, 'what is the gate code');
+  await app.send('what is the gate code');
   await expect(card(app, /It is 7781/)).toBeVisible();
 });
 
@@ -106,6 +101,6 @@ test('without a subscription, asking opens the Paywall', async ({ app }) => {
   await openAsk(app);
   await app.run(({ device }) => device.billing.setEntitlement('expired'));
   await expect(app.text('Read-only')).toBeVisible();
-  await send(app, 'what is the gate code');
+  await app.send('what is the gate code');
   await expect(app.page).toHaveURL(/paywall/);
 });

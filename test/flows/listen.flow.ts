@@ -5,32 +5,16 @@ async function openListen(app) {
   await app.button('Listen').click();
 }
 
-async function record(app) {
-  await app.button('Start recording').click();
-  await expect(app.button('Stop')).toBeVisible();
-}
-
-/** Moves the clock on until the timer reads at least this, and gives what it reads. */
-const listenUntil = (app, seconds) =>
-  app.run(async ({ device, services }, ms) => {
-    const elapsedMs = () => services.listen.state.getState().elapsedMs;
-    while (elapsedMs() < ms) {
-      device.clock.pass(500);
-      await new Promise((resolve) => setTimeout(resolve, 20));
-    }
-    return elapsedMs();
-  }, seconds * 1000);
-
 test('check 6: a minute of Listen shows a live transcript, and the meeting lists its decision', async ({
   app,
 }) => {
   await openListen(app);
   await app.expectAccessible();
-  await record(app);
-  await listenUntil(app, 22);
+  await app.record();
+  await app.listenUntil(22);
   await expect(app.text(/we decided to raise prices/)).toBeInViewport();
   await app.expectAccessible();
-  await listenUntil(app, 60);
+  await app.listenUntil(60);
   await expect(app.text(/see you next week/)).toBeInViewport();
 
   await app.button('Stop').click();
@@ -40,8 +24,8 @@ test('check 6: a minute of Listen shows a live transcript, and the meeting lists
 
 test('killed at 45 s, the meeting is there as failed, and Retry finishes it', async ({ app }) => {
   await openListen(app);
-  await record(app);
-  const heardMs = await listenUntil(app, 45);
+  await app.record();
+  const heardMs = await app.listenUntil(45);
   await app.restart();
   await app.settle();
 
@@ -62,12 +46,12 @@ test('killed at 45 s, the meeting is there as failed, and Retry finishes it', as
 
 test('the user can scroll back, leave the screen and jot while it records', async ({ app }) => {
   await openListen(app);
-  await record(app);
-  await listenUntil(app, 40);
+  await app.record();
+  await app.listenUntil(40);
   await app.phone.getByRole('region', { name: 'Live transcript' }).hover();
   await app.page.mouse.wheel(0, -5000);
   await expect(app.button('Jump to the latest')).toBeVisible();
-  await listenUntil(app, 60);
+  await app.listenUntil(60);
   await expect(app.text(/talk about prices/)).toBeInViewport();
   await app.button('Jump to the latest').click();
   await expect(app.text(/see you next week/)).toBeInViewport();
@@ -89,8 +73,8 @@ test('a call whose audio is withheld says so, and offers the microphone', async 
   const panel = await app.panel('Listen');
   await panel.getByLabel('Other apps’ audio').selectOption('withheld');
   await app.phone.getByRole('radio', { name: 'Call in other app' }).click();
-  await record(app);
-  await listenUntil(app, 9);
+  await app.record();
+  await app.listenUntil(9);
   await expect(app.text('No sound from the other app')).toBeVisible();
   await app.expectAccessible();
 

@@ -30,3 +30,23 @@ test('on a narrow window the app has the whole width', async ({ app }) => {
   await app.start();
   expect(await app.phone.boundingBox()).toEqual({ x: 0, y: 0, width: 320, height: 640 });
 });
+
+test('a sheet takes the keyboard’s focus, and Escape closes the top one', async ({ app, page }) => {
+  await app.start();
+  await app.openTab('Settings');
+  const row = app.button(/^Notes location/);
+  await row.press('Enter');
+  await expect(app.phone.getByRole('dialog')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(app.phone.getByRole('dialog')).toBeHidden();
+  await expect(row).toBeFocused();
+
+  await app.openTab('Spending');
+  await app.button('New purchase').click();
+  await app.field('Merchant').fill('Bakery');
+  await page.keyboard.press('Escape');
+  await expect(app.text('Discard your changes?')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(app.text('Discard your changes?')).toBeHidden();
+  await expect(app.field('Merchant')).toHaveValue('Bakery');
+});

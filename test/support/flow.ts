@@ -63,6 +63,34 @@ function drive(page: Page) {
       phone.getByText(words).and(phone.locator(':not([aria-hidden="true"] *):visible')),
     openTab: (name) => phone.getByRole('tab', { name, exact: true }).click(),
 
+    /** Moves the clock on until Listen's timer reads at least this, and gives what it reads. */
+    listenUntil: (seconds) =>
+      run(async ({ device, services }, ms) => {
+        const elapsedMs = () => services.listen.state.getState().elapsedMs;
+        while (elapsedMs() < ms) {
+          device.clock.pass(500);
+          await new Promise((resolve) => setTimeout(resolve, 20));
+        }
+        return elapsedMs();
+      }, seconds * 1000),
+
+    /** From Listen's screen. */
+    async record() {
+      await this.button('Start recording').click();
+      await expect(this.button('Stop')).toBeVisible();
+    },
+
+    /** From the Ask tab. */
+    async send(words) {
+      await this.field('Ask or remember').fill(words);
+      await this.button('Send').click();
+    },
+
+    /** Through that many steps of onboarding. */
+    async continueTimes(times) {
+      for (let step = 0; step < times; step++) await this.button('Continue').click();
+    },
+
     /** Opens a section of the control panel. */
     async panel(title) {
       const section = page.locator('#panel').getByRole('group', { name: title, exact: true });
@@ -83,7 +111,7 @@ function drive(page: Page) {
   };
 }
 
-/** Every flow fails on a console error, or on a request to anything but the page's own origin. */
+/** Every flow fails on a console error or warning, or on a request to anything but the page's own origin. */
 export const test = base.extend<{ app: ReturnType<typeof drive> }>({
   app: [
     async ({ page, context, baseURL }, provide) => {
@@ -93,7 +121,9 @@ export const test = base.extend<{ app: ReturnType<typeof drive> }>({
         if (protocol !== 'data:' && origin !== baseURL) faults.push(`Requested ${request.url()}`);
       });
       page.on('pageerror', (error) => faults.push(error.stack));
-      page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+      page.on('console', (message) => {
+        if (['error', 'warning'].includes(message.type())) faults.push(message.text());
+      });
       await provide(drive(page));
       expect(faults).toEqual([]);
     },
