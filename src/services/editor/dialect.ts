@@ -43,7 +43,7 @@ const { defaults } = new Marked({
 });
 
 /** Past this, marks inside marks are plain words: a line of `>` would overflow the stack. */
-const DEEPEST = 24;
+const DEEPEST = 12;
 
 class ShallowLexer extends Lexer {
   private depth = 0;
