@@ -101,3 +101,13 @@ test('a damaged file is refused by name, and a sound one becomes a meeting', asy
   await app.openTab('Decisions');
   await expect(app.text(/repair the kiln/i)).toBeVisible();
 });
+
+test('a refused microphone says so until it is allowed in Settings', async ({ app }) => {
+  await openListen(app);
+  const permissions = await app.panel('Permissions');
+  await permissions.getByLabel('When the app asks').selectOption('denied');
+  await app.button('Start recording').click();
+  await expect(app.text('may not use the microphone')).toBeVisible();
+  await permissions.getByLabel('Microphone').selectOption('granted');
+  await expect(app.text('may not use the microphone')).toBeHidden();
+});

@@ -52,12 +52,15 @@ export function NoteSheet({ note, onClose }: { note: NoteSummary; onClose(): voi
         <Button label="Open" onPress={() => leaveFor(openNote)} style={styles.grow} />
         <Button
           label="Link"
+          icon="link-outline"
           tone="plain"
           onPress={subscribersOnly(() => setIsLinking(true))}
           style={styles.grow}
         />
         <Button
           label="Ask about this"
+          icon="sparkles-outline"
+          iconColor={colors.cyan}
           tone="plain"
           onPress={subscribersOnly(() => leaveFor(askAbout))}
           style={styles.grow}

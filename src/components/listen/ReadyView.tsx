@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { listenSize } from '@/constants/listen';
 import { size, space } from '@/constants/theme';
+import { onLeavingFront } from '@/services/lifecycle';
 import { useServices } from '@/store/context';
 import { useSpeechLanguage } from '@/store/listen';
 import { useSubscribersOnly } from '@/store/navigation';
@@ -30,6 +31,8 @@ export function ReadyView({ onImported }: { onImported(meetingId: string): void 
   const language = useSpeechLanguage();
   const [source, setSource] = useState<LiveSource>('mic');
   const [refusal, setRefusal] = useState<Failure | null>(null);
+  // The user may be leaving to mend its cause.
+  useEffect(() => onLeavingFront(device.lifecycle, () => setRefusal(null)), [device]);
 
   async function start() {
     setRefusal(null);

@@ -42,7 +42,7 @@ export function RecordingView() {
       )}
       <Stage isCompact={isShort || hasBanners} onPress={pauseOrResume} />
       {hasBanners && !isKeyboardUp && (
-        <ScrollView style={styles.banners} contentContainerStyle={styles.stack}>
+        <ScrollView tabIndex={0} style={styles.banners} contentContainerStyle={styles.stack}>
           <Notices />
           <SpeechBanner language={language} />
         </ScrollView>

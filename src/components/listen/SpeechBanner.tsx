@@ -37,7 +37,7 @@ export function SpeechBanner({ language, isForDictation }: Props) {
     <Banner
       tone="waiting"
       message={
-        isForDictation
+        isForDictation || problem.reason === 'denied'
           ? problem.message
           : `${problem.message} Recordings are kept, and transcribed afterwards.`
       }
