@@ -1,16 +1,15 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useState } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AskHeader } from '@/components/ask/AskHeader';
-import { Composer, DictationBar } from '@/components/ask/Composer';
+import { Composer } from '@/components/ask/Composer';
 import { Exchanges } from '@/components/ask/Exchanges';
 import { VoiceProblem } from '@/components/ask/VoiceProblem';
 import { Welcome } from '@/components/ask/Welcome';
 import { Chip } from '@/components/common/Chip';
 import { Screen } from '@/components/common/Screen';
 import { space } from '@/constants/theme';
-import { wentWrong } from '@/services/assistant/refusal';
 import { useServices } from '@/store/context';
 import { useLive } from '@/store/live';
 import { useSubscribersOnly } from '@/store/navigation';
@@ -23,48 +22,43 @@ export default function AskScreen() {
   }>();
   const { conversation } = useServices().assistant;
   const { exchanges } = useStore(conversation.state);
-  const { phase, words, problem, talk, finish, hush } = useTalk();
+  const talk = useTalk();
+  const { isListening, hush } = talk;
   const subscribersOnly = useSubscribersOnly();
   const { data: subject } = useLive(['askAbout', about], ({ notes }) => notes.get(String(about)));
   const aboutNoteId = subject?.id;
 
   // A link's words only fill the input: nothing from outside is sent unseen.
-  const [typed, setTyped] = useState('');
-  const text = String(offered) || typed;
+  const text = String(offered) || talk.typed;
   function setText(changed: string) {
-    setTyped(changed);
+    talk.setTyped(changed);
     if (offered) router.setParams({ text: '' });
   }
 
   useFocusEffect(useCallback(() => hush, [hush]));
 
-  const send = subscribersOnly(async (said: string) => {
-    hush();
-    Keyboard.dismiss();
-    if (said === text) setText('');
-    const reply = await conversation.send(said, { aboutNoteId });
-    AccessibilityInfo.announceForAccessibility(reply.text);
-    if (wentWrong(reply)) setTyped((since) => since || said);
+  const send = subscribersOnly((said: string) => {
+    setText(text);
+    return talk.send(said, { aboutNoteId });
   });
 
-  const speak = subscribersOnly(async () => {
-    const unsent = await talk({ aboutNoteId });
-    if (unsent) setText(`${text} ${unsent}`.trim());
+  const speak = subscribersOnly(() => {
+    setText(text);
+    return talk.speak({ aboutNoteId });
   });
 
-  const thenHush = (action: () => void) => () => {
-    action();
+  function clear() {
+    conversation.clear();
     hush();
-  };
+  }
 
-  const isListening = phase === 'opening' || phase === 'listening';
   const isWorking = exchanges.some(({ reply }) => !reply);
   const hasBegun = exchanges.length > 0;
   return (
     <Screen isTab>
       <AskHeader
         mood={isListening ? 'listening' : isWorking ? 'working' : 'resting'}
-        onClear={hasBegun ? thenHush(conversation.clear) : undefined}
+        onClear={hasBegun ? clear : undefined}
       />
       {hasBegun ? (
         <Exchanges exchanges={exchanges} />
@@ -72,7 +66,7 @@ export default function AskScreen() {
         <Welcome isListening={isListening} aboutNoteId={aboutNoteId} onAsk={send} />
       )}
       <View style={styles.foot}>
-        <VoiceProblem problem={problem} />
+        <VoiceProblem problem={talk.problem} />
         {subject && (
           <Chip
             selected
@@ -83,22 +77,12 @@ export default function AskScreen() {
             style={styles.subject}
           />
         )}
-        {isListening ? (
-          <DictationBar
-            words={words}
-            isOpen={phase === 'listening'}
-            onFinish={finish}
-            onCancel={hush}
-          />
-        ) : (
-          <Composer
-            text={text}
-            onChangeText={setText}
-            onSend={() => send(text)}
-            onSpeak={speak}
-            onStop={isWorking || phase === 'speaking' ? thenHush(conversation.stop) : undefined}
-          />
-        )}
+        <Composer
+          {...{ talk, text, isWorking }}
+          onChangeText={setText}
+          onSend={() => send(text)}
+          onSpeak={speak}
+        />
       </View>
     </Screen>
   );

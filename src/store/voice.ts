@@ -1,12 +1,17 @@
 import { useRef, useState } from 'react';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useStore } from 'zustand';
+import { wentWrong } from '@/services/assistant/refusal';
 import type { SendOptions } from '@/types/assistant';
 import type { VoiceFailure } from '@/types/voice';
 import { useServices } from './context';
 
-/** A spoken turn of the conversation: it listens, sends the words, and speaks the reply. */
-export function useTalk() {
+export type Talk = ReturnType<typeof useTalk>;
+
+/** A turn of the conversation, typed or spoken. Words that could not be sent stay in `typed`. */
+export function useTalk(draft = '') {
   const { voice, assistant, device } = useServices();
+  const [typed, setTyped] = useState(draft);
   const [problem, setProblem] = useState<VoiceFailure | null>(null);
   const turns = useRef(0);
 
@@ -36,8 +41,29 @@ export function useTalk() {
       setProblem(null);
       voice.cancel();
     }
-    return { talk, hush };
+
+    async function speak(options?: SendOptions) {
+      const unsent = await talk(options);
+      if (unsent) setTyped((before) => `${before} ${unsent}`.trim());
+    }
+
+    async function send(said: string, options?: SendOptions) {
+      hush();
+      Keyboard.dismiss();
+      setTyped((before) => (before === said ? '' : before));
+      const reply = await assistant.conversation.send(said, options);
+      AccessibilityInfo.announceForAccessibility(reply.text);
+      if (wentWrong(reply)) setTyped((since) => since || said);
+    }
+
+    function stop() {
+      assistant.conversation.stop();
+      hush();
+    }
+    return { speak, send, stop, hush, setTyped, finish: voice.finish };
   });
 
-  return { ...useStore(voice.state), ...actions, finish: voice.finish, problem };
+  const { phase, words } = useStore(voice.state);
+  const isListening = phase === 'opening' || phase === 'listening';
+  return { ...actions, phase, words, isListening, typed, problem };
 }

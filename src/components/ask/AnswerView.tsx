@@ -84,7 +84,7 @@ function KeywordsOnly({ answer: { notice } }: Props) {
 
 const OUTCOMES = {
   answered: { Lead: Answered, label: null },
-  nothing: { Lead: NothingSaved, label: 'Close notes' },
+  nothing: { Lead: NothingSaved, label: 'Closest notes' },
   keywords: { Lead: KeywordsOnly, label: 'Best matches' },
 };
 

@@ -4,6 +4,7 @@ import { ASK } from '@/constants/ask';
 import { colors, faded } from '@/constants/colors';
 import type { IconName } from '@/constants/looks';
 import { opacity, radius, size, space } from '@/constants/theme';
+import type { Talk } from '@/store/voice';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { BareInput } from '../common/TextField';
@@ -29,25 +30,28 @@ function RoundButton({ label, ...rest }: TouchableProps & { label: keyof typeof 
 }
 
 interface Props {
+  talk: Talk;
   text: string;
   placeholder?: string;
   onChangeText(text: string): void;
   onSend(): void;
   onSpeak(): void;
-  /** Given while there is an answer under way, or being spoken. */
-  onStop?(): void;
+  /** An answer is under way. */
+  isWorking: boolean;
 }
 
 export function Composer({
+  talk,
   text,
   placeholder = 'Ask or remember…',
   onChangeText,
   onSend,
   onSpeak,
-  onStop,
+  isWorking,
 }: Props) {
   const [isFocused, setIsFocused] = useState(false);
   const hasText = text.trim() !== '';
+  if (talk.isListening) return <DictationBar {...talk} />;
   return (
     <View style={[styles.bar, isFocused && styles.focused]}>
       <BareInput
@@ -61,9 +65,15 @@ export function Composer({
         onBlur={() => setIsFocused(false)}
         style={styles.words}
       />
-      <RoundButton label="Speak" onPress={onSpeak} />
-      {onStop && !hasText ? (
-        <RoundButton label="Stop" onPress={onStop} />
+      <RoundButton
+        label="Speak"
+        onPress={() => {
+          setIsFocused(false);
+          onSpeak();
+        }}
+      />
+      {(isWorking || talk.phase === 'speaking') && !hasText ? (
+        <RoundButton label="Stop" onPress={talk.stop} />
       ) : (
         <RoundButton label="Send" disabled={!hasText} onPress={onSend} />
       )}
@@ -71,15 +81,9 @@ export function Composer({
   );
 }
 
-interface DictationProps {
-  words: string;
-  isOpen: boolean;
-  onFinish(): void;
-  onCancel(): void;
-}
-
 /** Takes the composer's place while the microphone is on, and shows the words as they come. */
-export function DictationBar({ words, isOpen, onFinish, onCancel }: DictationProps) {
+function DictationBar({ words, phase, finish, hush }: Talk) {
+  const isOpen = phase === 'listening';
   const latest =
     words.length > ASK.dictatedCharacters ? `…${words.slice(-ASK.dictatedCharacters)}` : words;
   return (
@@ -87,8 +91,8 @@ export function DictationBar({ words, isOpen, onFinish, onCancel }: DictationPro
       <AppText color={words ? colors.text : colors.cyan} style={styles.heard}>
         {latest || (isOpen ? 'Listening…' : 'One moment…')}
       </AppText>
-      <RoundButton label="Cancel dictation" onPress={onCancel} />
-      <RoundButton label="Done speaking" disabled={!isOpen} onPress={onFinish} />
+      <RoundButton label="Cancel dictation" onPress={hush} />
+      <RoundButton label="Done speaking" disabled={!isOpen} onPress={finish} />
     </View>
   );
 }

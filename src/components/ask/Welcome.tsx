@@ -26,7 +26,7 @@ export function Welcome({ isListening, aboutNoteId, onAsk }: Props) {
     ask.suggest(aboutNoteId),
   );
   return (
-    <ScreenBody tabIndex={0}>
+    <ScreenBody>
       {model && !model.ok && (
         <Banner
           title={NEEDS_MODEL}

@@ -1,14 +1,13 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { colors } from '@/constants/colors';
 import { size, space } from '@/constants/theme';
-import { wentWrong } from '@/services/assistant/refusal';
 import type { OpenVoiceSheet } from '@/services/handsFree/voiceSheet';
 import { useServices } from '@/store/context';
 import { useTalk } from '@/store/voice';
 import type { SendOptions } from '@/types/assistant';
-import { Composer, DictationBar } from '../ask/Composer';
+import { Composer } from '../ask/Composer';
 import { ExchangeView } from '../ask/ExchangeView';
 import { VoiceProblem } from '../ask/VoiceProblem';
 import { Beacon } from '../beacon/Beacon';
@@ -24,41 +23,24 @@ const WORDS = {
 export function VoiceSheet({ purpose, draft, onClose }: OpenVoiceSheet & { onClose(): void }) {
   const { assistant, device, handsFree } = useServices();
   const { conversation } = assistant;
-  const { phase, words, problem, talk, finish, hush } = useTalk();
+  const talk = useTalk(draft);
+  const { typed: text, isListening, hush } = talk;
   const { inFront } = useStore(device.lifecycle);
   const latest = useStore(conversation.state, ({ exchanges }) => exchanges.at(-1));
   const [earlierId] = useState(latest?.id);
   const exchange = latest?.id === earlierId ? undefined : latest;
-  const [text, setText] = useState(draft);
 
   const isAnswering = !!exchange?.reply?.resume;
   const options: SendOptions = purpose === 'remember' && !isAnswering ? { as: 'remember' } : {};
 
-  const speak = () =>
-    talk(options).then((unsent) => unsent && setText((typed) => `${typed} ${unsent}`.trim()));
-
-  async function send() {
-    hush();
-    Keyboard.dismiss();
-    setText('');
-    const reply = await conversation.send(text, options);
-    AccessibilityInfo.announceForAccessibility(reply.text);
-    if (wentWrong(reply)) setText((typed) => typed || text);
-  }
-
+  const speak = () => talk.speak(options);
   const speakIfInvited = useEffectEvent(() => handsFree.voiceSheet.takeInvitation() && speak());
   useEffect(() => {
     if (inFront) void speakIfInvited();
   }, [inFront]);
   useEffect(() => hush, [hush]);
 
-  const isListening = phase === 'opening' || phase === 'listening';
   const isOffered = draft !== '' && text !== '';
-  const isBusy = phase === 'speaking' || (exchange && !exchange.reply);
-  const stop = () => {
-    conversation.stop();
-    hush();
-  };
 
   return (
     <Sheet title={WORDS[purpose].title} onClose={onClose}>
@@ -67,35 +49,25 @@ export function VoiceSheet({ purpose, draft, onClose }: OpenVoiceSheet & { onClo
       ) : (
         <View style={styles.invitation}>
           <Beacon mood={isListening ? 'listening' : 'resting'} size={size.beaconSmall} />
-          <AppText color={colors.textSoft} style={styles.centred}>
+          <AppText color={colors.textSoft} centered>
             {isOffered ? 'Check the words, then send them.' : WORDS[purpose].invitation}
           </AppText>
-          {isOffered && <AppText style={styles.centred}>“{text}”</AppText>}
+          {isOffered && <AppText centered>“{text}”</AppText>}
         </View>
       )}
-      <VoiceProblem problem={problem} />
-      {isListening ? (
-        <DictationBar
-          words={words}
-          isOpen={phase === 'listening'}
-          onFinish={finish}
-          onCancel={hush}
-        />
-      ) : (
-        <Composer
-          placeholder={WORDS[purpose].placeholder}
-          text={text}
-          onChangeText={setText}
-          onSend={send}
-          onSpeak={speak}
-          onStop={isBusy ? stop : undefined}
-        />
-      )}
+      <VoiceProblem problem={talk.problem} />
+      <Composer
+        {...{ talk, text }}
+        placeholder={WORDS[purpose].placeholder}
+        isWorking={!!exchange && !exchange.reply}
+        onChangeText={talk.setTyped}
+        onSend={() => talk.send(text, options)}
+        onSpeak={speak}
+      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   invitation: { alignItems: 'center', gap: space.sm, paddingBottom: space.md },
-  centred: { textAlign: 'center' },
 });
