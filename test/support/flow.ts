@@ -111,6 +111,9 @@ function drive(page: Page) {
   };
 }
 
+/** Flows turn motion down, which a development build remarks on. */
+const REDUCED_MOTION_NOTICE = /^\[Reanimated\] Reduced motion/;
+
 /** Every flow fails on a console error or warning, or on a request to anything but the page's own origin. */
 export const test = base.extend<{ app: ReturnType<typeof drive> }>({
   app: [
@@ -122,7 +125,8 @@ export const test = base.extend<{ app: ReturnType<typeof drive> }>({
       });
       page.on('pageerror', (error) => faults.push(error.stack));
       page.on('console', (message) => {
-        if (['error', 'warning'].includes(message.type())) faults.push(message.text());
+        const isFault = ['error', 'warning'].includes(message.type());
+        if (isFault && !REDUCED_MOTION_NOTICE.test(message.text())) faults.push(message.text());
       });
       await provide(drive(page));
       expect(faults).toEqual([]);
