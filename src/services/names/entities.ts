@@ -1,7 +1,10 @@
+import { upperFirst } from 'es-toolkit/string';
 import type { Entity } from '@/types/note';
 import type { Sql } from '@/types/storage';
 import { LIST, list } from '../index/lists';
-import type { NormalizedName } from './normalize';
+import { otherNumbersOf, type NormalizedName } from './normalize';
+
+type Row = Pick<Entity, 'id' | 'type' | 'name'> & { normalized: string };
 
 /**
  * The mentions that unsure names make, placed after a note's own. A topic needs a capital, or it
@@ -12,32 +15,41 @@ export const UNSURE_MENTIONS = `SELECT key, id, 1000, NULL
 
 /** São Paulo is shown rather than Sao Paulo, and that rather than SAO PAULO. */
 const careIn = (name: string) =>
-  2 * Number(name !== name.toLowerCase() && name !== name.toUpperCase()) +
+  4 * Number(name !== name.toLowerCase() && name !== name.toUpperCase()) +
+  2 * Number(/\p{Ll}.*\p{Lu}/u.test(name)) +
   Number(/[^\0-\x7f]/.test(name));
+
+/** A topic gets a capital, to sit well beside names, unless it has its own: iPhone. */
+const shownName = ({ type, name }: NormalizedName) =>
+  type === 'topic' && name === name.toLowerCase() ? upperFirst(name) : name;
+
+const twinsOf = ({ type, normalized }: NormalizedName) =>
+  type === 'topic' ? otherNumbersOf(normalized) : [];
 
 /** The id of each name, adding those that are new. Only a person and a place can be namesakes. */
 export async function enterNames(sql: Sql, names: NormalizedName[]): Promise<number[]> {
-  const rows = await sql.query<Entity & { normalized: string }>(
+  const rows = await sql.query<Row>(
     `SELECT id, type, name, normalized FROM entities WHERE normalized IN ${LIST}`,
-    [list(names.map(({ normalized }) => normalized))],
+    [list(names.flatMap((found) => [found.normalized, ...twinsOf(found)]))],
   );
   const ids: number[] = [];
   const added: number[] = [];
-  for (const { type, name, normalized } of names) {
+  for (const found of names) {
+    const { type, normalized } = found;
+    const [name, twins] = [shownName(found), twinsOf(found)];
     const namesakes = rows.filter((row) => row.normalized === normalized);
     const known =
       namesakes.find((row) => row.type === type) ??
-      namesakes.find((row) => row.type === 'topic' || type === 'topic');
+      namesakes.find((row) => row.type === 'topic' || type === 'topic') ??
+      rows.find((row) => row.type === 'topic' && twins.includes(row.normalized));
     if (known && careIn(name) > careIn(known.name)) {
       await sql.query('UPDATE entities SET name = ? WHERE id = ?', [name, known.id]);
     }
-    const insert = 'INSERT INTO entities (type, name, normalized) VALUES (?, ?, ?) RETURNING id';
-    for (const { id } of known
-      ? [known]
-      : await sql.query<Entity>(insert, [type, name, normalized])) {
-      ids.push(id);
-      if (!known) added.push(id);
-    }
+    const insert = 'INSERT INTO entities (type, name, normalized) VALUES (?, ?, ?) RETURNING *';
+    const made = known ? [] : await sql.query<Row>(insert, [type, name, normalized]);
+    rows.push(...made);
+    added.push(...made.map(({ id }) => id));
+    ids.push(...(known ? [known] : made).map(({ id }) => id));
   }
   await gatherUnsure(sql, added);
   return ids;

@@ -48,7 +48,7 @@ export async function linkNote(sql: Sql, note: Note) {
   const before = await unlink(sql, [key]);
   const ids = await enterNames(sql, sure);
   await sql.query(
-    `INSERT INTO mentions SELECT ?, value ->> 0, key, value ->> 1 FROM json_each(?)
+    `INSERT OR IGNORE INTO mentions SELECT ?, value ->> 0, key, value ->> 1 FROM json_each(?)
      UNION ALL ${UNSURE_MENTIONS} AND key = ?`,
     [key, JSON.stringify(sure.map(({ type }, place) => [ids[place], type])), key],
   );

@@ -159,9 +159,23 @@ test('the model’s topics count only while the note holds their words', async (
   phone.device.intelligence.suggestTopics = async () => succeed(['sourdough', 'astrology']);
   const note = await phone.save(`I baked some sourdough.${filler}`);
   await phone.settle();
-  expect(await chips(note)).toEqual(['topic sourdough']);
+  expect(await chips(note)).toEqual(['topic Sourdough']);
   await rewrite(note, 'I baked a cake.');
   expect(await chips(note)).toEqual([]);
+});
+
+test('a topic is one in the singular and the plural', async () => {
+  const phone = await startPhone();
+  phone.device.intelligence.suggestTopics = async () => succeed(['prices', 'price']);
+  const filler = 'It was all talked over at some length, and then once more. '.repeat(4);
+  await phone.save(`We looked at prices, and at one price most of all. ${filler}`);
+  await phone.settle();
+  await phone.save(`We set the price. ${filler}`);
+  await phone.settle();
+  const rows = await phone.services.index.query(
+    "SELECT name, note_count FROM entities WHERE normalized LIKE 'price%'",
+  );
+  expect(rows).toEqual([{ name: expect.stringMatching(/^Prices?$/), note_count: 2 }]);
 });
 
 test('with no model, repeated phrases are topics', async () => {
@@ -169,7 +183,7 @@ test('with no model, repeated phrases are topics', async () => {
   phone.device.intelligence.switches.setState({ model: 'phone', hasEmbedder: false });
   const note = await phone.save('The heat pump is loud. We should get the heat pump serviced.');
   await phone.settle();
-  expect(await chips(note)).toEqual(['topic heat pump']);
+  expect(await chips(note)).toEqual(['topic Heat pump']);
 });
 
 test('an imported library costs the model only its newest notes', async () => {
