@@ -3,6 +3,8 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+/** In days. A past date this near needs no year. */
+const ELEVEN_MONTHS = 334;
 
 export const timeOfDay = (time: number) => format(time, 'HH:mm');
 
@@ -14,7 +16,8 @@ export const shortDate = (time: number, now: number) =>
 export function shortWhen(time: number, now: number): string {
   const daysAgo = differenceInCalendarDays(now, time);
   if (daysAgo === 0) return timeOfDay(time);
-  return daysAgo > 0 && daysAgo < 7 ? format(time, 'EEE') : shortDate(time, now);
+  if (daysAgo < 0 || daysAgo > ELEVEN_MONTHS) return shortDate(time, now);
+  return format(time, daysAgo < 7 ? 'EEE' : 'd MMM');
 }
 
 /** `Today`, `Tomorrow`, `Yesterday` or `Fri 4 Jan`. */
