@@ -6,6 +6,8 @@ import { LINK_DEFINITION, propertyLines } from './passages';
 
 /** How far a range grows to take in the whole of its first and last sentence. */
 const REACH = 400;
+/** A reminder made from a meeting ends in this line, which answers nothing. */
+const ONLY_ITS_ORIGIN = /^From \[\[[^[\]]*\]\]$/;
 
 const LABELS: Partial<Record<MeetingSection, string>> = {
   decisions: 'Decided',
@@ -69,7 +71,7 @@ export function sentencesIn(note: Note, range: TextRange): Sentence[] {
       const markdown = source.slice(start - origin, end - origin);
       // A fact was stated, not written in Markdown: the stars in a password are stars.
       const text = note.kind === 'fact' ? markdown : plainText(markdown);
-      return text && !LINK_DEFINITION.test(markdown)
+      return text && !LINK_DEFINITION.test(markdown) && !ONLY_ITS_ORIGIN.test(markdown)
         ? { start, end, text, label: '', startMs: null }
         : [];
     });
