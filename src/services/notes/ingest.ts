@@ -102,13 +102,14 @@ export async function ingest(shelf: Shelf, files: StoredFile[], scan: ScanSoFar)
     const holder = id ? byId.get(id) : undefined;
     // A note of ours is not taken over by another file of ours: it may have moved elsewhere.
     const isDisplaced = id && atPath?.fileId && atPath.fileId !== id;
-    if (isDisplaced) vanished.files.set(atPath.key, atPath);
+    if (isDisplaced) vanished.add(atPath);
     const resident = isDisplaced ? undefined : atPath;
     const isCopy =
       id &&
       (taken.has(id) ||
         (holder && holder !== atPath && (await stillHoldsItsId(vault, holder, vanished))));
-    if (id && !isCopy && !(holder && resident && holder !== resident)) {
+    if (id && !isCopy) {
+      if (holder && resident && holder !== resident) vanished.add(resident);
       return { id, previous: holder ?? resident };
     }
     const previous = resident ?? (await vanished.findMoved(reading.file, reading.content.text));
