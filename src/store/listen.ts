@@ -7,8 +7,11 @@ import { queryClient, useLive } from './live';
 export const useListenState = <Part>(select: (state: ListenState) => Part) =>
   useStore(useServices().listen.state, select);
 
+export const isRecording = ({ phase, meetingId }: ListenState, noteId: string) =>
+  phase !== 'idle' && meetingId === noteId;
+
 export const useIsBeingRecorded = (noteId: string) =>
-  useListenState(({ phase, meetingId }) => phase !== 'idle' && meetingId === noteId);
+  useListenState((state) => isRecording(state, noteId));
 
 export function useSpeechLanguage() {
   const { listen, device } = useServices();

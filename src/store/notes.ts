@@ -9,6 +9,7 @@ import type { SearchHit } from '@/types/library';
 import type { NoteKind, NoteSummary } from '@/types/note';
 import { useServices } from './context';
 import { confirm } from './dialogs';
+import { isRecording } from './listen';
 import { reportFailure, showToast } from './toasts';
 
 export const PAGE_SIZE = 30;
@@ -47,9 +48,14 @@ export function useNoteList(text: string, kinds?: readonly NoteKind[]) {
   return { query, rows, loadMore };
 }
 
+function whatDeletingDoes({ fault }: Partial<NoteSummary>, isBeingRecorded: boolean) {
+  if (fault === 'missing') return 'Its file has already gone, so this is the last copy.';
+  return `${isBeingRecorded ? 'The recording stops. ' : ''}Its file moves to .trash in your notes folder.`;
+}
+
 /** Asks, deletes and offers Undo. It resolves to whether the note was deleted. */
 export function useDeleteNote() {
-  const { notes, subscription } = useServices();
+  const { notes, subscription, listen } = useServices();
   return async (note: Pick<NoteSummary, 'id' | 'title'> & Partial<NoteSummary>) => {
     if (!subscription.isActive()) {
       router.push('/paywall');
@@ -57,10 +63,7 @@ export function useDeleteNote() {
     }
     const isSure = await confirm({
       title: `Delete ${quoted(note.title)}?`,
-      message:
-        note.fault === 'missing'
-          ? 'Its file has already gone, so this is the last copy.'
-          : 'Its file moves to .trash in your notes folder.',
+      message: whatDeletingDoes(note, isRecording(listen.state.getState(), note.id)),
       label: 'Delete',
       destructive: true,
     });

@@ -130,3 +130,19 @@ test('a note that is still being processed can be removed from its row', async (
   await app.button('Delete').click();
   await expect(app.text('No notes yet')).toBeVisible();
 });
+
+test('deleting a meeting stops its recording, and Undo brings back what was said', async ({
+  app,
+}) => {
+  await startRecording(app);
+  await app.button('Close').click();
+  await app.openTab('Notes');
+  await rowOf(app, 'Meeting').click();
+  await app.button('More').click();
+  await app.button('Delete the meeting').click();
+  await expect(app.text('The recording stops.')).toBeVisible();
+  await app.button('Delete').click();
+  await app.button('Undo').click();
+  await expect(app.button(/pottery workshop/)).toBeVisible();
+  await expect(app.button(/Back to Listen/)).toBeHidden();
+});

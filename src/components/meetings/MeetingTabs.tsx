@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { meetingSize } from '@/constants/meetings';
@@ -17,12 +17,18 @@ const LABELS: Record<Tab, string> = {
 
 export function MeetingTabs({ value, onChange }: { value: Tab; onChange(tab: Tab): void }) {
   const [isRoomy, setIsRoomy] = useState(true);
+  const row = useRef<ScrollView>(null);
   return (
     <View
       onLayout={({ nativeEvent }) => setIsRoomy(nativeEvent.layout.width >= meetingSize.roomyTabs)}
     >
       <ScrollView
+        ref={row}
         horizontal
+        // With large text, the tab that a source opens would start out of sight.
+        onContentSizeChange={() =>
+          value === 'transcript' && row.current?.scrollToEnd({ animated: false })
+        }
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.margins}
       >
