@@ -4,16 +4,13 @@ import type { Answer, Statement } from '@/types/assistant';
 import { AppText } from '../common/AppText';
 import { Citation } from './Citation';
 
-/** A no-break space alone does not hold a badge to the word before it. */
-const GLUED_SPACE = '\u00a0\u2060';
-
 function Cited({ text, sources }: Statement) {
   return (
     <>
       {text}
       {sources.map((place) => (
         <Fragment key={place}>
-          {GLUED_SPACE}
+          {'\u00a0'}
           <Citation place={place} />
         </Fragment>
       ))}{' '}

@@ -12,6 +12,6 @@ export const PHASE_LOOKS: Record<ListenState['phase'], PhaseLook> = {
   starting: { mood: 'working', word: 'Starting', status: 'Starting…' },
   recording: { mood: 'listening', word: 'Listening', status: 'Saving as you go' },
   paused: { mood: 'resting', word: 'Paused', status: 'On hold' },
-  interrupted: { mood: 'working', word: 'Interrupted', status: 'On hold' },
+  interrupted: { mood: 'working', word: 'Paused', status: 'Interrupted' },
   stopping: { mood: 'working', word: 'Saving', status: 'Saving…' },
 };
