@@ -7,6 +7,8 @@ const LEAD_IN = 18;
 const SNIPPET_LENGTH = 160;
 /** Placing a mark reads the text from its start. */
 const MOST_MARKS = 100;
+/** A note is folded some lines at a time, so one that matches early is not read to its end. */
+const STRETCH = 400;
 
 /** Finds, in folded text, words that start with any of these phrases of folded words. */
 export function phrasePattern(phrases: readonly (readonly string[])[]): RegExp {
@@ -30,8 +32,14 @@ export function markMatches(text: string, pattern: RegExp): MarkedText {
 }
 
 function firstMatch(text: string, pattern: RegExp): number {
-  const at = foldText(text).search(pattern);
-  return at < 0 ? at : unfoldOffset(text, at, 'start');
+  for (let start = 0; start < text.length;) {
+    const end = text.indexOf('\n', start + STRETCH) + 1 || text.length;
+    const stretch = text.slice(start, end);
+    const at = foldText(stretch).search(pattern);
+    if (at >= 0) return start + unfoldOffset(stretch, at, 'start');
+    start = end;
+  }
+  return -1;
 }
 
 /** The words around the first match in some Markdown, or null if nothing matches. */
