@@ -10,18 +10,18 @@ export function pickAnswer(question: string, passages: ModelPassage[]): Claim[] 
     return [...asked].filter((stem) => stems.has(stem)).length / Math.max(1, asked.size);
   }
 
-  const candidates = passages.flatMap(({ title, text, date }, place) => {
+  const candidates = passages.flatMap(({ title, text }, place) => {
     const passageShare = shareIn(`${title} ${text}`);
     if (passageShare < 0.5) return [];
     return sentencesOf(text).map((sentence) => ({
       claim: { text: sentence, passages: [place] },
       tellsMore: Number([...stemsOf(sentence)].some((stem) => !asked.has(stem))),
       score: passageShare + shareIn(`${title} ${sentence}`),
-      date,
+      earliness: -place,
       ownShare: sentence === title ? -1 : shareIn(sentence),
     }));
   });
-  return orderBy(candidates, ['tellsMore', 'score', 'date', 'ownShare'], ['desc'])
+  return orderBy(candidates, ['tellsMore', 'score', 'earliness', 'ownShare'], ['desc'])
     .slice(0, 1)
     .map(({ claim }) => claim);
 }
