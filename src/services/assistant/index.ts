@@ -108,5 +108,9 @@ export function createAssistant(
   const assistant = { say, remember, ask: guarded('ask', question) };
   const conversation = createConversation(assistant);
   core.wipeSteps.push(async () => conversation.clear());
+  // Its sources would be notes of the folder that was left.
+  core.folder.state.subscribe(
+    (now, before) => now.location !== before.location && conversation.clear(),
+  );
   return { ...assistant, conversation };
 }

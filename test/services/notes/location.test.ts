@@ -32,6 +32,14 @@ describe('changing the notes folder', () => {
     expect(phone.outside.paths('documents/')).toEqual(['Plan.md']);
   });
 
+  it('ends a conversation about the folder that was left', async () => {
+    const phone = await startPhone({ files: { 'Gate.md': 'The gate code is 7781' } });
+    const { conversation } = phone.services.assistant;
+    expect((await conversation.send('what is the gate code')).answer.sources).toHaveLength(1);
+    await moveTo(phone, 'v', false);
+    expect(conversation.state.getState().exchanges).toEqual([]);
+  });
+
   it('stays put when a copy does not verify', async () => {
     const phone = await startPhone();
     await phone.save('Plan');
