@@ -26,6 +26,7 @@ afterEach(() => vi.useRealTimers());
 
 test.each([
   '{"sentence": "7781", "notes": [1]}',
+  '{"sentence": "7781", "notes": [1]} Wait, let me correct it. {"sentence": "", "notes": []}',
   '{"sentence": "7781 [1]", "notes": [1]',
   '```json\n{"sentence": "7781", "notes": ["[1]", 1]}\n```',
   'Here you are: {"sentence": 7781, "notes": "1"} Anything else?',
