@@ -1,4 +1,4 @@
-import { clamp, mean, median } from 'es-toolkit/math';
+import { clamp, mean, median, sumBy } from 'es-toolkit/math';
 import { contentStems } from '../../english/words';
 import type { Question } from '../question';
 import type { Similarities } from '../vectors/nearest';
@@ -68,8 +68,9 @@ export function weighMeaning(
     return { id, beyondWords, isStrong };
   });
 
-  // It must see more than shared words, which the keyword score counts better,
-  const insight = mean(matches.slice(0, WITNESSES).map(({ beyondWords }) => beyondWords)) / NOISE;
+  // It must see more than shared words, which the keyword score counts better, in several passages,
+  const seen = sumBy(matches.slice(0, WITNESSES), ({ beyondWords }) => beyondWords);
+  const insight = seen / WITNESSES / NOISE;
   // and it must tell the best keyword matches from chance.
   const witnesses = byKeywords.slice(0, WITNESSES).flatMap((id) => byPassage.get(id) ?? []);
   const agreement =
