@@ -12,7 +12,7 @@ import type { Shelf } from './shelf';
 import { trackVanished, type Vanished } from './vanished';
 
 /** Small enough that parsing a batch never holds up a tap or a save for long. */
-const BATCH_FILES = 40;
+const BATCH_FILES = 150;
 const BATCH_BYTES = 200_000;
 const KNOWN_PAGE = 2000;
 /** FAT and some document providers keep times to the nearest two seconds. */

@@ -3,6 +3,7 @@ export default `
 CREATE VIRTUAL TABLE passages USING fts5 (
   title, words, start UNINDEXED, finish UNINDEXED, tokenize = 'porter ascii'
 );
+INSERT INTO passages (passages, rank) VALUES ('automerge', 12);
 
 -- A row outlives an edit to its note, so that an unchanged passage is not embedded again.
 CREATE TABLE vectors (
