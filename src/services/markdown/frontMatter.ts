@@ -1,4 +1,5 @@
 import { isPlainObject } from 'es-toolkit/predicate';
+import { CORE_SCHEMA, load } from 'js-yaml';
 import { parseDocument, stringify } from 'yaml';
 import type { NoteFields } from '@/types/note';
 
@@ -18,25 +19,27 @@ export interface SplitFile {
 
 export const lineEndOf = (text: string) => /\r\n?|\n/.exec(text)?.[0];
 
-/** Errors stay plain, since dressing up each of many would read the whole text again. */
-const parseYaml = (yaml: string) =>
-  parseDocument(yaml.replace(/\r(?!\n)/g, '\n'), {
-    uniqueKeys: false,
-    prettyErrors: false,
-    logLevel: 'silent',
-  });
+/** Leaves out a list or map that an alias repeats, which could otherwise grow without end. */
+function withoutRepeats(fields: object): NoteFields {
+  const seen = new Set<unknown>();
+  const once = (_key: string, value: unknown) => {
+    if (typeof value !== 'object' || value === null) return value;
+    if (seen.has(value)) return undefined;
+    seen.add(value);
+    return value;
+  };
+  return JSON.parse(JSON.stringify(fields, once)) as NoteFields;
+}
 
 /** Null for prose between two rules, which belongs to the body. Broken YAML has no fields. */
 function readFields(yaml: string): NoteFields | null {
-  const document = parseYaml(yaml);
-  if (document.errors.length > 0) return /^\s*[^\s:]+:/.test(yaml) ? {} : null;
+  if (!yaml.trim()) return {};
   try {
-    const value: unknown = document.toJS();
-    if (value === null) return yaml.trim() ? null : {};
-    // The round trip refuses an anchor that contains itself.
-    return isPlainObject(value) ? (JSON.parse(JSON.stringify(value)) as NoteFields) : null;
+    // js-yaml reads four times as fast as yaml, but only yaml can edit and keep comments.
+    const value = load(yaml, { schema: CORE_SCHEMA, json: true });
+    return isPlainObject(value) ? withoutRepeats(value) : null;
   } catch {
-    return {};
+    return /^\s*[^\s:]+:/.test(yaml) ? {} : null;
   }
 }
 
@@ -52,7 +55,7 @@ export const newHead = (fields: NoteFields) => `---\n${stringify(fields, UNFOLDE
 /** Sets and removes keys, keeping the comments, order and quoting of the others. */
 export function changeHead(head: string, changes: NoteFields): string {
   return head.replace(HEAD, (_, opening: string, yaml: string, closing: string) => {
-    const document = parseYaml(yaml);
+    const document = parseDocument(yaml.replace(/\r(?!\n)/g, '\n'), { uniqueKeys: false });
     for (const [key, value] of Object.entries(changes)) {
       if (value === undefined) document.delete(key);
       else document.set(key, value);

@@ -15,6 +15,10 @@ describe('another tool’s file', () => {
     ['lone carriage returns', 'a\rold\rb'],
     ['broken YAML', '---\na: [1,\n\tb: }\n---\nold'],
     ['an anchor that holds itself', '---\na: &a [*a]\n---\nold'],
+    [
+      'aliases that multiply',
+      `---\na0: &a0 [x]\n${Array.from({ length: 40 }, (_, n) => `a${n + 1}: &a${n + 1} [*a${n}, *a${n}]\n`).join('')}---\nold`,
+    ],
     ['prose between two rules', '---\nold\n---\nmore'],
   ])('keeps %s byte for byte through an edit', async (_, text) => {
     const { phone, note } = await openOne('x.md', text);

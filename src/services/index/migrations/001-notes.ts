@@ -41,7 +41,7 @@ CREATE VIRTUAL TABLE title_words USING fts5 (
   words, tokenize = "ascii tokenchars '_'", prefix = '1 2 3', content = '', contentless_delete = 1
 );
 CREATE VIRTUAL TABLE note_words USING fts5 (
-  words, tokenize = "ascii tokenchars '_'", prefix = '1 2 3', content = '', contentless_delete = 1
+  words, tokenize = "ascii tokenchars '_'", prefix = '1 2', content = '', contentless_delete = 1
 );
 -- A first scan commits many times, and merging after every fourth would slow it.
 INSERT INTO note_words (note_words, rank) VALUES ('automerge', 12);
