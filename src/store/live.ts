@@ -12,8 +12,8 @@ import { onComingToFront } from '@/services/lifecycle';
 import { coalesce } from '@/services/serial';
 import { useServices } from './context';
 
-/** While a library is being indexed, screens reload no more often than this. */
-const REST_MS = 300;
+/** The rest between reloads grows while only indexing changes things, so that it is not slowed. */
+const REST_MS = { shortest: 300, longest: 5000 };
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -24,21 +24,32 @@ export const queryClient = new QueryClient({
 });
 
 /** Reloads what is on screen when the index changes or the app comes to the front. */
-export function keepQueriesLive({ index, device }: Services) {
+export function keepQueriesLive({ index, notes, device }: Services) {
   const predicate = (query: Query) => query.meta?.readsIndex !== false;
   const invalidate = () => queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
+  let restMs = REST_MS.shortest;
+  let endRest = () => {};
   const reload = coalesce(async () => {
     // A load already under way may have read the index before the change.
     if (queryClient.isFetching()) await invalidate();
     await invalidate();
-    await delay(REST_MS);
+    await delay(REST_MS.shortest);
+    await new Promise<void>((resolve) => {
+      setTimeout((endRest = resolve), restMs - REST_MS.shortest);
+      restMs = Math.min(restMs * 1.5, REST_MS.longest);
+    });
   });
+  function hurry() {
+    restMs = REST_MS.shortest;
+    endRest();
+  }
   function onChange() {
     void queryClient.invalidateQueries({ predicate, refetchType: 'none' });
     void reload();
   }
   const stops = [
     index.committed.subscribe(onChange),
+    notes.changed.subscribe(hurry),
     onComingToFront(device.lifecycle, () => queryClient.invalidateQueries()),
   ];
   return () => stops.forEach((stop) => stop());

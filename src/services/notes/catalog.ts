@@ -51,8 +51,16 @@ export async function openCatalog(index: Index, clock: Clock): Promise<Catalog> 
     const updatedAt = unchanged?.updatedAt ?? (Math.round(file.modifiedAt) || clock.now());
     const { status, problem } = fields;
     return {
-      ...file,
-      ...{ id, text, bodyStart, kind, title, snippet, updatedAt },
+      path: file.path,
+      size: file.size,
+      modifiedAt: file.modifiedAt,
+      id,
+      text,
+      bodyStart,
+      kind,
+      title,
+      snippet,
+      updatedAt,
       key: previous?.key ?? newRevision,
       revision: newRevision,
       fileId: content.id,

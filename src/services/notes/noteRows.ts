@@ -33,7 +33,15 @@ const COLUMNS = `notes.key, id, file_id AS fileId, notes.revision, path, kind, t
 export function toSummary(row: NoteRow): NoteSummary {
   const { id, kind, title, path, snippet, createdAt, updatedAt, fault, thumbnail } = row;
   return {
-    ...{ id, kind, title, path, snippet, createdAt, updatedAt, fault, thumbnail },
+    id,
+    kind,
+    title,
+    path,
+    snippet,
+    createdAt,
+    updatedAt,
+    fault,
+    thumbnail,
     status: fault ? 'failed' : row.status,
     problem: fault ? FAULT_WORDS[fault] : row.problem,
     ours: row.fileId !== null,
