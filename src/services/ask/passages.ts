@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array';
 import type { Note, TextRange } from '@/types/note';
 import type { Indexer } from '@/types/queue';
 import { LIST, list } from '../index/lists';
@@ -12,6 +13,8 @@ const SHORTEST_PASSAGE = 200;
 const LONGEST_PASSAGE = 440;
 /** Enough places for the passages of a 5 MB note. */
 export const PLACE_BITS = 15;
+/** Well within SQLite's 32,766 parameters. */
+const ROWS_A_STATEMENT = 1000;
 /** `[plan]: work/plan.md`, which is not shown. */
 export const LINK_DEFINITION = /^\[[^\]^\n]+\]: \S+(?: ["'].*)?$/m;
 const LINK_ADDRESS = new RegExp(`\\]\\([^)\\s]*\\)|${LINK_DEFINITION.source}`, 'gm');
@@ -63,12 +66,15 @@ function rowsOf(note: Note) {
 
 export const passageIndexer: Indexer = {
   async add(sql, notes) {
-    // One statement for all rows, as each call crosses to native code. FTS5 wants rising rowids.
-    await sql.query(
-      `INSERT INTO passages (rowid, title, words, start, finish)
-       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
-      [JSON.stringify([...notes].sort((a, b) => a.key - b.key).flatMap(rowsOf))],
-    );
+    // Many rows a statement, as each call crosses to native code. FTS5 wants rising rowids.
+    const all = [...notes].sort((a, b) => a.key - b.key).flatMap(rowsOf);
+    for (const rows of chunk(all, ROWS_A_STATEMENT)) {
+      await sql.query(
+        `INSERT INTO passages (rowid, title, words, start, finish)
+         VALUES ${rows.map(() => '(?, ?, ?, ?, ?)').join()}`,
+        rows.flat(),
+      );
+    }
   },
   async remove(sql, keys) {
     await sql.query(

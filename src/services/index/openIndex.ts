@@ -25,7 +25,9 @@ async function inTransaction<Value>(sql: Sql, work: (sql: Sql) => Promise<Value>
 async function connect(file: DatabaseFile): Promise<Sql> {
   const sql = await file.open();
   // A commit lost to a power cut is read again from the files.
-  await sql.runScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL');
+  await sql.runScript(
+    'PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA wal_autocheckpoint = 3000',
+  );
   const [row] = await sql.query<{ user_version: number }>('PRAGMA user_version');
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) return startAfresh(file);

@@ -28,7 +28,7 @@ export function plainText(markdown: string): string {
     .replace(STYLED, '$2')
     .replace(/^\|.*/gm, (tableRow) => tableRow.replaceAll('|', ' '))
     .replace(HIDDEN, (mark) => shift(mark, -HIDING_PLACE))
-    .replace(/\s+/g, ' ')
+    .replace(/\s{2,}|[^\S ]/g, ' ')
     .trim();
 }
 
