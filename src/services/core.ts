@@ -89,7 +89,15 @@ export async function createCore(device: Device): Promise<{ core: Core; launch()
 
   const openDrafts = new Set<Draft>();
   const core: Core = {
-    ...{ device, settings, subscription, activity, index, queue, folder, notes, inBackground },
+    device,
+    settings,
+    subscription,
+    activity,
+    index,
+    queue,
+    folder,
+    notes,
+    inBackground,
     links: createLinks(shelf, notes, folder),
     openDraft: (note) =>
       openDraft({ device, notes, saving, renamer, isSubscribed, openDrafts }, note),

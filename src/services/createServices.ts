@@ -34,7 +34,14 @@ export async function createServices(device: Device) {
   const assistant = createAssistant(core, { ask, listen, ...familiar });
   const services = {
     ...core,
-    ...{ lock, names, meetings, listen, calendar, spending, ask, assistant },
+    lock,
+    names,
+    meetings,
+    listen,
+    calendar,
+    spending,
+    ask,
+    assistant,
     ownership: createOwnership(core),
     isOnboarded: core.settings.define('isOnboarded', z.boolean(), false),
     voice: createVoice(core, { listen }),

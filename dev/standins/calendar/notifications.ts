@@ -51,7 +51,9 @@ export function createNotifications({ keep, clock, permissions }: BaseStandIns) 
 
   return {
     ...notifications,
-    ...{ shown, waiting, exactAlarms },
+    shown,
+    waiting,
+    exactAlarms,
     /** As on Android, the notification stays until the app takes it away. */
     press: async (response: AlarmResponse) => void (await respond?.(response)),
     async tap({ id, route }: Notice) {

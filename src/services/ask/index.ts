@@ -65,8 +65,15 @@ export function createAsk(core: Core, uses: { meetings: Meetings; names: Names }
   async function reply(text: string, options: SayOptions): Promise<Reply> {
     const [findings, unread] = await Promise.all([lookUp(text, options), countUnread()]);
     const answer: Answer = {
-      ...{ outcome: 'nothing', thread: findings.thread, unread, heading: null, notice: null },
-      ...{ statements: [], sources: [], close: [], retrieved: [] },
+      outcome: 'nothing',
+      thread: findings.thread,
+      unread,
+      heading: null,
+      notice: null,
+      statements: [],
+      sources: [],
+      close: [],
+      retrieved: [],
       ...(await conclude(findings, options)),
     };
     return { did: 'ask', text: spokenAnswer(answer), answer };

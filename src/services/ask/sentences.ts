@@ -49,7 +49,8 @@ function meetingSentences(body: string, range: TextRange): Sentence[] {
       return splitSentences(line.text)
         .map(({ start, end }) => ({
           ...whole,
-          ...{ start: whole.start + start, end: whole.start + end },
+          start: whole.start + start,
+          end: whole.start + end,
           text: line.text.slice(start, end),
         }))
         .filter(overlaps({ start: range.start - REACH / 4, end: range.end }));

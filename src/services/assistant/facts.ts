@@ -37,7 +37,9 @@ export function createFactKeeper({ notes, device }: Core) {
       if (!saved.ok) return refusal('remember', saved);
       const note = saved.value;
       return {
-        ...{ did: 'remember', note, fact },
+        did: 'remember',
+        note,
+        fact,
         text: `${repeat ? 'Already remembered' : 'Remembered'}: ${fact}`,
         undo: repeat ? undefined : () => notes.remove(note.id, { underWay: true }),
       };

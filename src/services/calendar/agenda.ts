@@ -60,7 +60,12 @@ export function createAgenda({ device, index, notes }: Core): Command {
     const noteIds = [...new Set(named.map(({ reminder }) => reminder.noteId))];
     const retrieved = (await Promise.all(noteIds.map(notes.get))).flatMap((note) => note ?? []);
     const answer: Answer = {
-      ...{ outcome: 'answered', thread: [text], close: [], notice: null, unread: 0, retrieved },
+      outcome: 'answered',
+      thread: [text],
+      close: [],
+      notice: null,
+      unread: 0,
+      retrieved,
       heading:
         open.length > MAX_NAMED
           ? `The first ${MAX_NAMED} of ${open.length} in your calendar:`

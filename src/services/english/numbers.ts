@@ -2,8 +2,14 @@ import type { TextRange } from '@/types/note';
 import { NUMBER_IN_WORDS, toFigures } from './numberWords';
 
 const SCALES: Record<string, number> = {
-  ...{ dozen: 12, hundred: 100, thousand: 1e3, grand: 1e3, million: 1e6, billion: 1e9 },
-  ...{ k: 1e3, bn: 1e9 },
+  dozen: 12,
+  hundred: 100,
+  thousand: 1e3,
+  grand: 1e3,
+  million: 1e6,
+  billion: 1e9,
+  k: 1e3,
+  bn: 1e9,
 };
 const SCALE = '(?:dozen|hundred|thousand|million|billion)';
 const SMALL = `(?:${NUMBER_IN_WORDS.source}|\\b(?:zero|nought)\\b)`;

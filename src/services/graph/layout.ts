@@ -35,7 +35,9 @@ export async function settle(
   pause: () => Promise<void>,
 ): Promise<Point[]> {
   const bodies = startingPoints(contents, known).map(([x, y, z] = [NaN, NaN, NaN], place) => ({
-    ...{ x, y, z },
+    x,
+    y,
+    z,
     hub: contents.dots[place]?.hub,
   }));
   const changes = 1 + changedEdges + known.filter((point) => !point).length;

@@ -56,8 +56,12 @@ export function createImporting(parts: ListenParts) {
     if (!wasMoved) await files.move(path, audioPath);
     const created = await meetings.create(
       {
-        ...{ stage: 'transcribing', source: 'imported', language: speech.language.getState() },
-        ...{ audioPath, durationMs: stated.value, unheard: EVERYTHING },
+        stage: 'transcribing',
+        source: 'imported',
+        language: speech.language.getState(),
+        audioPath,
+        durationMs: stated.value,
+        unheard: EVERYTHING,
         ...(title?.trim() ? { title } : {}),
         jottings: comment?.trim() ? [{ text: comment, startMs: null }] : [],
       },
@@ -116,7 +120,11 @@ export function createImporting(parts: ListenParts) {
     const usable = await speech.check(language);
     if (!usable.ok) return usable;
     return meetings.update(id, ({ gaps }) => ({
-      ...{ language, stage: 'transcribing', problem: null, transcript: [], unheard: EVERYTHING },
+      language,
+      stage: 'transcribing',
+      problem: null,
+      transcript: [],
+      unheard: EVERYTHING,
       gaps: gaps.filter(({ text }) => text !== LOST_PHRASE),
     }));
   }

@@ -57,7 +57,12 @@ export async function retrieve(
     if (!passages[0] || score === 0) return [];
     const { key, createdAt } = passages[0];
     return {
-      ...{ key, createdAt, score, coverage, titleCoverage, passages },
+      key,
+      createdAt,
+      score,
+      coverage,
+      titleCoverage,
+      passages,
       sentenceCoverage: most('sentenceCoverage'),
       isRelevant: coverage >= ENOUGH_COVERAGE || passages.some(({ isStrong }) => isStrong),
     };

@@ -11,8 +11,6 @@ import { readFacts, toFields } from './facts';
 import { isMarkOf, writtenMark } from './fingerprint';
 import { layoutOf, WRITTEN_LINE, type Entry } from './layout';
 
-export { stageOf } from './facts';
-
 const NEW_BODY = '# Meeting\n\n## Transcript\n';
 const NEW_FACTS = { problem: null, durationMs: 0, audioPath: null, unheard: [] };
 

@@ -75,7 +75,12 @@ function addEntry<Name extends ListName>({ lines, entries }: Layout, name: Name,
 function parseLayout(body: string): Layout {
   const lines = body.split('\n');
   const layout: Layout = {
-    ...{ lines, title: null, summary: [], headings: {}, written: null, others: [] },
+    lines,
+    title: null,
+    summary: [],
+    headings: {},
+    written: null,
+    others: [],
     entries: { keyPoints: [], decisions: [], actions: [], jottings: [], gaps: [], transcript: [] },
   };
   const firstLine = lines.findIndex((text) => text.trim());
