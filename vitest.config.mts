@@ -7,6 +7,8 @@ export default defineConfig({
     include: ['test/services/**/*.test.ts'],
     // A zone with a clock change, so that date faults show on any machine.
     env: { TZ: 'Europe/Berlin' },
+    // Tests cause failures on purpose, and the app logs them.
+    silent: 'passed-only',
     testTimeout: 60_000,
   },
 });

@@ -1,8 +1,5 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { nextTurn, startPhone } from '../../support/phone';
-
-// Background work logs the failures that this file causes.
-vi.spyOn(console, 'warn').mockImplementation(() => {});
 
 const OLD = 'Plan\nold text';
 
