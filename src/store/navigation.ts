@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { useStore } from 'zustand';
 import type { NoteSummary, TextRange } from '@/types/note';
 import { useServices } from './context';
@@ -18,10 +18,17 @@ export function openNote(
 
 export const openNewNote = () => router.push('/note/new');
 
-export function askAbout({ id }: Pick<NoteSummary, 'id'>) {
+/** Closes what is open first, or a tab's route would stack a second set of tabs on it. */
+export function jumpTo(route: Href) {
   if (router.canDismiss()) router.dismissAll();
-  router.navigate({ pathname: '/ask', params: { about: id } });
+  router.navigate(route);
 }
+
+export const askAbout = ({ id }: Pick<NoteSummary, 'id'>) =>
+  jumpTo({ pathname: '/ask', params: { about: id } });
+
+export const askAboutName = (name: string) =>
+  jumpTo({ pathname: '/ask', params: { text: `What do I know about ${name}?` } });
 
 /** A screen opened by a link may have nothing behind it. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));

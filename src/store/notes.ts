@@ -81,8 +81,3 @@ export const useFolderMood = () =>
     if (progress) return 'working';
     return problem ? 'failed' : 'resting';
   });
-
-export function askAboutName(name: string) {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate({ pathname: '/ask', params: { text: `What do I know about ${name}?` } });
-}

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '@/store/context';
+import { jumpTo } from '@/store/navigation';
 
 /** Opens the screen of a tapped notification, also one that was tapped before the app was unlocked. */
 export function CalendarHost() {
@@ -10,9 +10,7 @@ export function CalendarHost() {
   useEffect(() => {
     if (!route) return;
     notifications.clearTapped();
-    // Otherwise a tab's route would stack a second set of tabs on an open note.
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate(route);
+    jumpTo(route);
   }, [notifications, route]);
   return null;
 }

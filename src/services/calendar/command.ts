@@ -2,6 +2,7 @@ import { upperFirst } from 'es-toolkit/string';
 import type { Command, Reply, SayOptions } from '@/types/assistant';
 import type { ReminderInput } from '@/types/calendar';
 import { fail, type Failure } from '@/types/result';
+import { refusal } from '../assistant/refusal';
 import type { Core } from '../core';
 import { READ_ONLY } from '../subscription';
 import { oneLine } from '../text/toMarkup';
@@ -56,7 +57,7 @@ interface Request extends Pick<ReminderInput, 'type' | 'title'> {
   saidAt: number;
 }
 
-const refuse = (failure: Failure): Reply => ({ did: 'remind', text: failure.message, failure });
+const refuse = (failure: Failure): Reply => refusal('remind', failure);
 const askBack = (text: string, resume: Reply['resume']): Reply => ({ did: 'remind', text, resume });
 const tidy = (words: string) => upperFirst(words.replace(AROUND_TITLE, ''));
 

@@ -22,13 +22,6 @@ interface WikiLinkRow {
   path: string;
 }
 
-async function countHubs(index: Index): Promise<number> {
-  const [row] = await index.query<{ count: number }>(
-    'SELECT count(*) AS count FROM entities WHERE note_count > 1',
-  );
-  return row?.count ?? 0;
-}
-
 /** The wiki links that start and end among these notes. */
 async function wikiLinksAmong(index: Index, notes: NoteSummary[]) {
   const ids = list(notes.map(({ id }) => id));
@@ -62,7 +55,7 @@ function fairShare(edges: Edge[]): Edge[] {
 
 /** What Home draws: everything if it fits, or else the main hubs and the newest notes. */
 export async function loadContents({ notes, index }: Core, names: Names) {
-  const [noteCount, hubCount] = await Promise.all([notes.count(), countHubs(index)]);
+  const [noteCount, hubCount] = await Promise.all([notes.count(), names.countHubs()]);
   const hubs = await names.hubs(Math.max(HUBS_KEPT, MOST_DOTS - noteCount));
   const newest = await notes.list({ limit: MOST_DOTS - hubs.length });
   const [mentions, wikiLinks] = await Promise.all([

@@ -60,6 +60,14 @@ export function createNames(core: Core) {
 
     hubs: (limit: number) => select(`WHERE note_count >= ? ${mostLinked}`, NOTES_FOR_A_HUB, limit),
 
+    async countHubs() {
+      const [row] = await index.query<{ count: number }>(
+        'SELECT count(*) AS count FROM entities WHERE note_count >= ?',
+        [NOTES_FOR_A_HUB],
+      );
+      return row?.count ?? 0;
+    },
+
     /** Which of these notes mention which hubs. */
     hubLinks: (noteIds: readonly string[]) =>
       index.query<{ noteId: string; entityId: number }>(

@@ -1,5 +1,6 @@
 import type { Command } from '@/types/assistant';
 import { POLITELY } from '../calendar/spoken/requests';
+import { refusal } from '../assistant/refusal';
 import type { Core } from '../core';
 import { findPeriod } from '../english/periods';
 import { phrase } from '../english/phrase';
@@ -28,8 +29,7 @@ export function createSpendingCommand({ device, index, folder, subscription }: C
     const rest = (period?.rest ?? details).replace(PHRASES.filler, '').trim();
     const [, preposition, merchant] = PHRASES.merchant.exec(rest) ?? [];
     if (rest && !merchant) return null;
-    if (!subscription.isActive())
-      return { did: 'spending', text: READ_ONLY.message, failure: READ_ONLY };
+    if (!subscription.isActive()) return refusal('spending', READ_ONLY);
 
     // A half-built index would give a wrong sum.
     await folder.scanned();

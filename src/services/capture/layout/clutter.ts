@@ -1,5 +1,6 @@
 import { medianBy } from 'es-toolkit/math';
 import type { PictureText, TextLine } from '@/types/capture';
+import { oneLine } from '../../text/toMarkup';
 import { heightOf, letterWidth, rowsOf } from './geometry';
 
 const CLOCK = /\b[012]?\d[:.][0-5]\d(?: ?[ap]m)?\b/gi;
@@ -45,7 +46,7 @@ function isStatusBar(row: TextLine[], { width, height }: PictureText): boolean {
 export function withoutClutter(picture: PictureText): TextLine[] {
   const usualHeight = medianBy(picture.lines, heightOf);
   const lines = picture.lines
-    .map((line) => ({ ...line, text: line.text.replace(/\s+/g, ' ').trim() }))
+    .map((line) => ({ ...line, text: oneLine(line.text) }))
     .filter((line) => !isIcon(line, usualHeight));
   const rows = rowsOf(lines);
   if (rows[0] && isStatusBar(rows[0], picture)) rows.shift();
