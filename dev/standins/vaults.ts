@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object';
 import { StorageError, type PickedFolder, type Vault, type VaultLocation } from '@/types/storage';
 import type { Clock } from '@/types/system';
 import { addressOf } from './addresses';
@@ -10,6 +11,8 @@ export const rootOf = (location: VaultLocation) =>
 export function createVaults(disk: Disk, clock: Clock, keep: Keep) {
   const switches = keep('vaults', {
     reachable: true,
+    /** By handle: false once the access that picking gave has been given up. */
+    grants: {} as Record<string, boolean>,
     /** Paths that a cloud service has not downloaded. */
     placeholders: [] as string[],
     /** What the folder picker answers. */
@@ -19,7 +22,9 @@ export function createVaults(disk: Disk, clock: Clock, keep: Keep) {
   function open(location: VaultLocation): Vault {
     const root = rootOf(location);
     function at(path: string) {
-      if (!switches.getState().reachable) throw new StorageError('unreachable');
+      const { reachable, grants } = switches.getState();
+      if (!reachable || (location && grants[location.handle] === false))
+        throw new StorageError('unreachable');
       const isLegal = (name: string) => name !== '..' && new Blob([name]).size <= 255;
       if (!path.split('/').every(isLegal)) throw new Error(`Illegal path: ${path}`);
       return root + path;
@@ -56,5 +61,15 @@ export function createVaults(disk: Disk, clock: Clock, keep: Keep) {
     };
   }
 
-  return { switches, open, pickFolder: async () => switches.getState().nextPick };
+  return {
+    switches,
+    open,
+    async pickFolder() {
+      const { nextPick, grants } = switches.getState();
+      if (nextPick) switches.setState({ grants: { ...grants, [nextPick.handle]: true } });
+      return nextPick;
+    },
+    forgetPickedFolders: async () =>
+      switches.setState(({ grants }) => ({ grants: mapValues(grants, () => false) })),
+  };
 }

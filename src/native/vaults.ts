@@ -1,7 +1,13 @@
 import { Directory } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { PickedFolder, Vaults } from '@/types/storage';
-import { codeOf, nameOfTree, openFolder, pickBookmarkedFolder } from '../../modules/vault';
+import {
+  codeOf,
+  forgetPickedFolders,
+  nameOfTree,
+  openFolder,
+  pickBookmarkedFolder,
+} from '../../modules/vault';
 
 /** On Android the library's picker keeps the grant, so the tree's URI is all that a restart needs. */
 async function pickTree(): Promise<PickedFolder | null> {
@@ -17,4 +23,5 @@ async function pickTree(): Promise<PickedFolder | null> {
 export const vaults: Vaults = {
   open: (location) => openFolder(location?.handle ?? 'notes'),
   pickFolder: Platform.OS === 'ios' ? pickBookmarkedFolder : pickTree,
+  forgetPickedFolders,
 };

@@ -48,6 +48,8 @@ export interface Vaults {
   open(location: VaultLocation): Vault;
   /** Null when the user cancels. */
   pickFolder(): Promise<PickedFolder | null>;
+  /** Gives up access to every folder that was ever picked. */
+  forgetPickedFolders(): Promise<void>;
 }
 
 /** The app's own storage: recordings, pictures and waiting requests. Paths are relative. */

@@ -91,6 +91,14 @@ describe('wiping with a picked folder', () => {
     'a/b.md': '---\r\nid: 7\r\n---\r\nx',
   };
 
+  it('gives up its access to the folder', async () => {
+    const { device, services } = await startPhone();
+    const picked = await device.vaults.pickFolder();
+    must(await services.folder.changeLocation(picked, { bringNotes: false }));
+    must(await services.ownership.wipe({ deleteFromPickedFolder: false }));
+    await expect(device.vaults.open(picked).list()).rejects.toThrow();
+  });
+
   it.each([
     [false, ['.trash/Deleted.md', 'Ours.md']],
     [true, []],

@@ -37,6 +37,7 @@ async function removeEverything(core: Core, { deleteFromPickedFolder }: WipeOpti
   await subscription.entitlement.set(entitlement);
   await folder.scanned();
   await index.reset();
+  await device.vaults.forgetPickedFolders();
 }
 
 export const wipe = (core: Core, options: WipeOptions): Promise<Result<void>> =>
