@@ -19,6 +19,8 @@ const AT = '(?:at|by|around|before|(?<!look )after|^for)(?: about| around)?';
 const START = String.raw`(?<![\w:./$€£])`;
 /** A bare number needs such a lead to be a time: not "read chapter 5 tonight" or "pages 10 to 12". */
 const LED = String.raw`(?<=^|, |\b(?:${AT}|for|about|today|tomorrow|${WEEKDAY}) )`;
+/** After these, "at 220" is a temperature or a price. */
+const MEASURED = String.raw`\b(?:oven|bake|roast|preheat|fryer|sell|bid|shares|stock)\b[^,]{0,30}`;
 const MERIDIEM = String.raw`[ .]?[ap]\.? ?m\b\.?|[ap]\b`;
 /** A bare number is an hour only if what it might count does not follow: "at 5 Mill Lane". */
 export const NO_NOUN = String.raw`(?![:./-]\d|%)(?= ?(?:$|[^\w ])| (?:to|that|about|and|or|so|with|at|in|on|for|if|I|the|this|next|every|daily|today|tonight|tomorrow|please|${WEEKDAY})\b)`;
@@ -82,7 +84,7 @@ const CLOCK_RULES: Rule<ClockTime>[] = [
     ([name = '']) => readAround(['0', 'past', name.replace(/\W/, '')]),
   ],
   [phrase`\b${AT} (\d\d?)(?:(?:[. ]| oh )(\d\d|(?<=oh )\d))?\b${NO_NOUN}`, readPlain],
-  [phrase`\b${AT} (\d\d?)(\d\d)\b${NO_NOUN}`, readPlain],
+  [phrase`\b(?<!${MEASURED})${AT} (?!\d00\b)(\d\d?)(\d\d)\b${NO_NOUN}`, readPlain],
   [
     phrase`${START}(?:${LED}|(?=\d\d?\.\d\d))(\d\d?)(?:[. ](\d\d))?(?=,? (?:tonight|(?:in the|this|at|tomorrow) (?:${DAY_PART}))\b)`,
     readPlain,

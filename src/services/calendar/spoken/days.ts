@@ -161,6 +161,8 @@ function namesADay({ text, index, start }: ParsedResult, words: string, today: D
   if (!DAY_COMPONENTS.some((component) => start.isCertain(component))) return false;
   // "For two days", "two days before the trip", or a name such as April.
   if (/^for\b|^now$|\b(?:before|after)$/i.test(text)) return false;
+  // "Watch 28 Days Later".
+  if (/\blater$/i.test(text) && /\w/.test(before)) return false;
   if (phrase`^${MONTH}$`.test(text)) return /\b(?:in|by|next) $|^$/i.test(before);
   // "Friday’s report", "last week".
   if (/^['’]s/.test(words.slice(index + text.length))) return false;
