@@ -4,6 +4,7 @@ import type { Note } from '@/types/note';
 import type { Index, Indexer, Queue } from '@/types/queue';
 import { watchActivity, type Activity } from './activity';
 import { openIndex } from './index/openIndex';
+import { within } from './lifecycle';
 import { openCatalog } from './notes/catalog';
 import { openDraft } from './notes/draft';
 import { createFolder } from './notes/folder';
@@ -19,6 +20,8 @@ import { createQueue } from './queue';
 import { createSerial } from './serial';
 import { loadSettings, type Settings } from './settings';
 import { loadSubscription, type Subscription } from './subscription';
+
+const HEAD_START_MS = 1000;
 
 /** What every feature is built on. */
 export interface Core {
@@ -36,6 +39,8 @@ export interface Core {
   isBeingTypedIn(id: string): boolean;
   /** Features add their indexers and jobs as they are created, before the first scan. */
   addIndexer(indexer: Indexer): void;
+  /** Has the first scan wait a moment for work that someone is waiting on. */
+  beforeLaunch(work: Promise<unknown>): void;
   /** Runs a chore once the first scan has ended. */
   afterLaunch(chore: () => Promise<unknown>): void;
   /** Steps that undo what a feature made outside the app's storage. A wipe runs them first. */
@@ -76,6 +81,7 @@ export async function createCore(device: Device): Promise<{ core: Core; launch()
   const { queue, jobIndexer } = createQueue(parts, notes);
   [linkIndexer, jobIndexer].forEach(catalog.addIndexer);
 
+  const urgent: Promise<unknown>[] = [];
   const chores: (() => Promise<unknown>)[] = [
     renamer.resume,
     // With the folder out of reach, nobody can tell which media is still in use.
@@ -107,6 +113,7 @@ export async function createCore(device: Device): Promise<{ core: Core; launch()
       ),
     addIndexer: catalog.addIndexer,
     wipeSteps: [],
+    beforeLaunch: (work) => void urgent.push(work),
     afterLaunch: (chore) => void chores.push(chore),
     async settled() {
       do {
@@ -119,7 +126,7 @@ export async function createCore(device: Device): Promise<{ core: Core; launch()
   };
 
   async function scanThenDoChores() {
-    void folder.rescan();
+    await within(device.clock, HEAD_START_MS, Promise.allSettled(urgent));
     await folder.scanned();
     for (const chore of chores) inBackground(chore());
   }

@@ -123,7 +123,7 @@ export interface NotesFolder {
   vault(): Vault;
   /** Reads what changed. It runs by itself at launch and on coming to the front. */
   rescan(): Promise<void>;
-  /** Resolves when no scan is under way. */
+  /** Resolves when the folder has been scanned, and no scan is under way. */
   scanned(): Promise<void>;
   changeLocation(to: VaultLocation, options: { bringNotes: boolean }): Promise<Result<void>>;
 }

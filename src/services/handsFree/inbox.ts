@@ -27,6 +27,7 @@ function replyTo({ action }: Request, outcome: Outcome): HandsFreeReply {
 export function serveRequests(core: Core, perform: (request: Request) => Promise<Outcome>) {
   const { requests, notifications, lifecycle } = core.device;
   const inTurn = createSerial();
+  const savesDone = () => inTurn(async () => {});
   /** A listing can still hold a request that has just been forgotten, so ids stay in here. */
   const taken = new Set<string>();
   const reported = new Set<string>();
@@ -67,7 +68,7 @@ export function serveRequests(core: Core, perform: (request: Request) => Promise
   /** Saves keep their order and a question sees them, while nothing holds up Start or Stop. */
   async function answerInOrder(request: Request) {
     if (request.action in SAVED_THINGS) return inTurn(() => answer(request));
-    if ('text' in request) await inTurn(async () => {});
+    if ('text' in request) await savesDone();
     return answer(request);
   }
 
@@ -94,6 +95,8 @@ export function serveRequests(core: Core, perform: (request: Request) => Promise
   core.wipeSteps.push(async () => {
     for (const id of Object.keys(await requests.waiting())) await requests.forget(id);
   });
-  // Not after the first scan: Siri is waiting.
-  look();
+  // Siri is waiting, and a save needs nothing from the scan.
+  const served = serveWaiting();
+  core.inBackground(served);
+  core.beforeLaunch(served.then(savesDone));
 }

@@ -3,6 +3,7 @@ import type { HandsFreeReply, VoicePurpose } from '@/types/handsFree';
 import { fail, type Failure, type Result } from '@/types/result';
 import type { Calendar } from '../calendar';
 import type { Core } from '../core';
+import { within } from '../lifecycle';
 import type { Listen } from '../listen';
 import type { Lock } from '../lock';
 import type { Spending } from '../spending';
@@ -11,6 +12,8 @@ import type { Request } from './requests';
 
 /** Counted from when it was said, since Siri may stop waiting after about ten seconds. */
 const PATIENCE_MS = 8000;
+/** A note may have been edited in another app while this one was closed. */
+const SCAN_PATIENCE_MS = 2000;
 
 const NO_PERIOD = fail('period', 'Ask about a time or a shop, such as “last month” or “at Lidl”.');
 const NO_REMINDER = fail('reminder', 'Say what and when, such as “call Ana tomorrow at 5”.');
@@ -47,7 +50,7 @@ const outcomeOf = ({ failure, resume, text, fact, answer }: Reply): Outcome =>
 
 /** Takes each request to the service that does it. Its id is the id of the note that it saves. */
 export function createPerformer(
-  { device, subscription }: Core,
+  { device, subscription, folder }: Core,
   { assistant, listen, calendar, spending, lock }: Uses,
   openVoiceSheet: (purpose: VoicePurpose) => void,
 ) {
@@ -71,6 +74,7 @@ export function createPerformer(
     switch (request.action) {
       case 'ask':
         return reading(async () => {
+          await within(device.clock, SCAN_PATIENCE_MS, folder.scanned());
           const patienceMs = Math.max(0, at + PATIENCE_MS - device.clock.now());
           return outcomeOf(
             (await spending.command(request.text, {})) ??

@@ -44,10 +44,11 @@ export function createFolder(parts: Omit<Shelf, 'vault'>, settings: Settings): N
       }
     }),
   );
-  let lastScan = Promise.resolve();
+  let lastScan: Promise<void> | undefined;
   const rescan = () => (lastScan = scan());
 
   async function scanned() {
+    lastScan ??= scan();
     for (let awaited; awaited !== lastScan;) await (awaited = lastScan);
   }
 

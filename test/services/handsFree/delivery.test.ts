@@ -55,6 +55,36 @@ test.each([FACT, REMINDER, PAYMENT])(
   },
 );
 
+test('a save from a killed app goes before the folder is listed', async () => {
+  const steps = [];
+  const phone = await startPhone();
+  phone.kill();
+  phone.host.memory.setItem(
+    'requests',
+    JSON.stringify({ one: JSON.stringify({ at: START_TIME, ...FACT }) }),
+  );
+  const launching = phone.launch();
+  phone.around = ({ name }, proceed) => (steps.push(name), proceed());
+  await launching;
+  await phone.settle();
+  expect(steps.filter((name) => /vault\.(write|list)/.test(name)).slice(0, 2)).toEqual([
+    'vault.write',
+    'vault.list',
+  ]);
+});
+
+test('a question to a killed app sees what another app has changed meanwhile', async () => {
+  const phone = await startPhone({ files: { 'Gate.md': 'The gate code is 7781' } });
+  phone.kill();
+  await phone.outside.write('Gate.md', 'The gate code is 90210');
+  const launching = phone.launch();
+  phone.around = ({ name }, proceed) =>
+    name === 'vault.list' ? nextTurn().then(proceed) : proceed();
+  await launching;
+  const reply = await phone.device.requests.send({ action: 'ask', text: 'what is the gate code' });
+  expect(reply.text).toContain('90210');
+});
+
 test('a late request counts from when it was made', async () => {
   const phone = await startPhone();
   await launchLate(phone, [FACT, REMINDER, PAYMENT], DAY);
