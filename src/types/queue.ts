@@ -28,7 +28,7 @@ export interface Index {
  * - `more`: did one step; run again after other kinds have had their turn.
  * - `busy`: this kind backs off and tries again.
  * - `unavailable`: this kind waits for `wake`.
- * - `later`: this one job waits for `wake`.
+ * - `later`: this one job waits for `wake`, and what it last reported stays shown.
  * - A failure ends the job, and marks a processing note as failed with its message.
  */
 export type JobOutcome = 'done' | 'more' | 'busy' | 'unavailable' | 'later' | Failure;

@@ -30,7 +30,7 @@ export function WritingNotes({ note, meeting: { stage, language } }: MeetingProp
   const progress = useStore(useServices().queue.progress, (all) => all[note.id]);
   const speechProblem = useSpeechProblem(language);
   if (stage === 'recording') return <StillRecording />;
-  if (stage === 'transcribing' && speechProblem && !progress)
+  if (stage === 'transcribing' && speechProblem && !progress?.fraction)
     return <SpeechBanner language={language} />;
   const waiting = stage === 'transcribing' ? 'Finishing the transcript' : 'Waiting for the model';
   return (

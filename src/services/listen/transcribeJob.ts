@@ -56,7 +56,10 @@ export function createTranscribeJob(parts: ListenParts): JobKind {
     const unheard = sortBy(meeting.unheard, ['startMs'])
       .map(({ startMs, endMs }) => ({ startMs, endMs: Math.min(endMs, durationMs) }))
       .filter(({ startMs, endMs }) => endMs > startMs);
-    if (unheard.length > 0 && !(await speech.checkUnasked(language)).ok) return 'later';
+    if (unheard.length > 0 && !(await speech.checkUnasked(language)).ok) {
+      context.report({ label: 'Waiting for speech recognition', fraction: 0 });
+      return 'later';
+    }
 
     const report = reporter(context, 'Transcribing…');
     const onReached = (ms: number) => report(1 - lengthAfter(ms, unheard) / durationMs);

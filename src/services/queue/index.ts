@@ -76,7 +76,7 @@ export function createQueue(
   }
 
   async function settle(worker: Worker, note: Note, outcome: JobOutcome) {
-    if (outcome !== 'more') clearProgress(note);
+    if (outcome !== 'more' && outcome !== 'later') clearProgress(note);
     if (outcome === 'busy') return backOff(worker);
     worker.busyCount = 0;
     if (outcome === 'unavailable') worker.resting = () => undefined;

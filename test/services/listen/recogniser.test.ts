@@ -139,6 +139,9 @@ test('without the exact language it records, recognises nothing, and transcribes
   expect(await phone.stop()).toMatchObject({ stage: 'transcribing', problem: null });
   expect(recognise).not.toHaveBeenCalled();
   expect(await phone.listen().peekSpeech('en-GB')).toMatchObject({ canDownload: true });
+  expect(Object.values(phone.services.queue.progress.getState())).toMatchObject([
+    { label: 'Waiting for speech recognition' },
+  ]);
 
   await phone.restart();
   must(await phone.listen().downloadLanguage('en-GB'));
