@@ -3,6 +3,7 @@ import type { NoteFields } from '@/types/note';
 import type { OutsideFile } from '@/types/system';
 import { fileNameFor } from '../markdown/paths';
 import { isMediaPath, mediaFolderOf } from '../notes/media';
+import { baseNameOf, extensionOf } from '../text/fileNames';
 
 /** The first that fits wins. Names come first: apps often call anything `application/octet-stream`. */
 const SIGNS: [FileForm, RegExp][] = [
@@ -17,11 +18,7 @@ const SIGNS: [FileForm, RegExp][] = [
   ['text', / text\/(plain|(x-)?markdown)/],
 ];
 
-const EXTENSION = /\.[a-z\d]{1,10}$/i;
-
-const extensionOf = (name: string) => EXTENSION.exec(name)?.[0] ?? '';
-
-export const stemOf = (name: string) => name.replace(EXTENSION, '') || name;
+export const titleOfFile = (name: string) => baseNameOf(name) || name;
 
 export function formOf({ name, mimeType }: Pick<OutsideFile, 'name' | 'mimeType'>): FileForm {
   const described = `${extensionOf(name).slice(1)} ${mimeType ?? ''}`.toLowerCase();
@@ -30,7 +27,7 @@ export function formOf({ name, mimeType }: Pick<OutsideFile, 'name' | 'mimeType'
 
 /** Another app chose the name, so it is made safe first. */
 export const keptPath = (noteId: string, name: string) =>
-  `${mediaFolderOf(noteId)}/${fileNameFor(name.replace(EXTENSION, ''))}${extensionOf(name)}`;
+  `${mediaFolderOf(noteId)}/${fileNameFor(baseNameOf(name))}${extensionOf(name)}`;
 
 export const fileNameIn = (path: string) => path.slice(path.lastIndexOf('/') + 1);
 

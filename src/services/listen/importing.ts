@@ -7,6 +7,7 @@ import { mediaFolderOf } from '../notes/media';
 import { GONE } from '../notes/writePath';
 import { storageFailure } from '../storageFailure';
 import { READ_ONLY } from '../subscription';
+import { extensionOf } from '../text/fileNames';
 import { hearNextStep, LOST_PHRASE, RECOGNISER_FAILED } from './backlog';
 import { chunkPath, isChunkFolder } from './chunks';
 import { decodeToChunks, withDecoder, type Work } from './decoding';
@@ -31,9 +32,6 @@ interface StoredRecording {
 
 /** Holds an imported file until its sound is safe in the meeting's chunks. */
 export const importFolderOf = (meetingId: string) => `${mediaFolderOf(meetingId)}/imported`;
-
-/** iOS tells a file's format by this. */
-const extensionOf = (name: string) => /\.[a-z\d]{2,5}$/i.exec(name)?.[0] ?? '';
 
 /** Brings audio that already exists into the pipeline that recordings take. */
 export function createImporting(parts: ListenParts) {

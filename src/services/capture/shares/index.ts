@@ -9,7 +9,7 @@ import { mediaFolderOf } from '../../notes/media';
 import { createSerial } from '../../serial';
 import { storageFailure } from '../../storageFailure';
 import { READ_ONLY } from '../../subscription';
-import { stemOf } from '../attachments';
+import { titleOfFile } from '../attachments';
 import { planNotes, type PlannedNote } from './notes';
 import {
   copyFile,
@@ -79,7 +79,7 @@ export function createShares(core: Core, listen: Listen) {
     const meeting = {
       id,
       path,
-      title: stemOf(name),
+      title: titleOfFile(name),
       comment: share.comment,
       createdAt: share.receivedAt,
     };

@@ -2,7 +2,7 @@ import { uniqBy } from 'es-toolkit/array';
 import type { FileForm } from '@/types/capture';
 import type { NewNote } from '@/types/library';
 import { oneLine, toMarkup } from '../../text/toMarkup';
-import { stemOf } from '../attachments';
+import { titleOfFile } from '../attachments';
 import { datedTitle, inParagraphs, shortTitle } from '../noteText';
 import { toBeRead } from '../reading/fields';
 import { linkIn } from './links';
@@ -45,7 +45,7 @@ function ofFiles(share: WaitingShare, first: SharedFile, paths: string[]): Conte
   const title =
     form === 'picture'
       ? datedTitle(paths.length > 1 ? 'Pictures' : 'Picture', share.receivedAt)
-      : toMarkup(form === 'other' ? name : stemOf(name)) || 'Untitled';
+      : toMarkup(form === 'other' ? name : titleOfFile(name)) || 'Untitled';
   const fields =
     form === 'picture'
       ? { images: paths, ...toBeRead([...paths], title) }
