@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit/array';
 import type { SayOptions, Source } from '@/types/assistant';
 import type { Core } from '../core';
 import { nameOf } from '../markdown/paths';
@@ -7,6 +8,7 @@ import { gather, overviewOf, readSection, type Overview } from './overview';
 import { propertyLines } from './passages';
 import type { Question } from './question';
 import { retrieve, TOP_NOTES } from './retrieval';
+import { RIVAL_SHARE } from './retrieval/order';
 import { isGiven } from './retrieval/scope';
 import { understand } from './understand';
 import type { Vectors } from './vectors';
@@ -14,8 +16,6 @@ import type { Vectors } from './vectors';
 export const CLOSE_NOTES = 3;
 /** Less than this is a stray word, and not worth showing as close. */
 const CLOSE_COVERAGE = 0.15;
-/** A note that scores under this share of the best would only distract. */
-const LIKELY_SHARE = 0.3;
 /** As much of a chosen note as could fit the model's room. */
 const FROM_THE_TOP = { start: 0, end: 9000 };
 const NAMED_BY_TITLE = 0.99;
@@ -58,7 +58,7 @@ export function createLookUp({ index, device }: Core, vectors: Vectors) {
     const overview = scope && (await overviewOf(index, question, scope));
     if (overview) return { ...nothing, overview };
 
-    const hits = await retrieve(index, question, scope, vectors.embed(text));
+    const { hits, nearMisses } = await retrieve(index, question, scope, vectors.embed);
     // "What did we decide in the pricing review" names its meeting.
     const named = hits.flatMap((hit) => (hit.titleCoverage > NAMED_BY_TITLE ? hit.key : []));
     const section = await readSection(index, question, named);
@@ -67,7 +67,9 @@ export function createLookUp({ index, device }: Core, vectors: Vectors) {
     const given = scope && isGiven(scope) ? scope.keys : [];
     const relevant = hits.filter(({ isRelevant }) => isRelevant);
     if (given.length === 0 && relevant.length === 0) {
-      const close = hits.filter(({ coverage }) => coverage >= CLOSE_COVERAGE);
+      const byWords = hits.filter(({ coverage }) => coverage >= CLOSE_COVERAGE);
+      const byMeaning = nearMisses.map((passage) => ({ key: passage.key, passages: [passage] }));
+      const close = uniqBy([...byWords, ...byMeaning], ({ key }) => key);
       return { ...nothing, close: await readNotes(index, close.slice(0, CLOSE_NOTES)) };
     }
     if (given.length === 0 && ASKS_FOR_ALL.test(text)) {
@@ -80,7 +82,8 @@ export function createLookUp({ index, device }: Core, vectors: Vectors) {
     const isMeant = ({ note }: Found) => given.includes(note.key);
     const read = await readNotes(index, [...matched, ...unmatched].slice(0, TOP_NOTES));
     const found = read.map((each) => (isMeant(each) ? readWidely(each, cited) : each));
-    const least = LIKELY_SHARE * Math.max(...scores.values());
+    // A note that is no rival to the best would only slow the model down.
+    const least = RIVAL_SHARE * Math.max(...scores.values());
     const likely = found.filter(
       (each) => isMeant(each) || (scores.get(each.note.key) ?? 0) >= least,
     );

@@ -22,7 +22,12 @@ export const WORD_FAMILIES = `become became, begin began begun, break broke brok
   meet met, pay paid, ride rode ridden, rise rose risen, run ran, say said, see saw seen, sell sold,
   send sent, shoot shot, sing sang sung, sit sat, sleep slept, speak spoke spoken, spend spent,
   stand stood, steal stole stolen, swim swam, take took taken, teach taught, tell told,
-  think thought, throw threw thrown, wear wore worn, win won, write wrote written, child children,
-  man men, woman women, person people, die died dying, try tried, decide decision, own owner`
+  think thought, throw threw thrown, wear wore worn, win won, write wrote written, child children kid kiddo,
+  man men, woman women, person people, die died dying, try tried, decide decision, own owner,
+  mother mum mom, father dad, grandmother grandma granny, grandfather grandpa grandad,
+  favourite favorite fave fav, colour color, flavour flavor, neighbour neighbor, centre center,
+  theatre theater, licence license, programme program, grey gray, jewellery jewelry,
+  organise organize, photo photograph pic, television tv telly, fridge refrigerator, film movie,
+  birthday bday, appointment appt, university uni, rubbish trash garbage, puppy pup`
   .split(/,\s*/)
   .map(words);

@@ -43,6 +43,25 @@ describe('time and kind', () => {
     expect((await phone.ask(question)).statements).toEqual([{ text, sources: [0] }]);
   });
 
+  test('a named day is answered from the days just after it, not from another month’s 4th', async () => {
+    const phone = await phoneWith([], {
+      files: {
+        '2026-12-05.md': 'Sam was skating yesterday.',
+        '2027-01-04.md': '4 January. Sam was painting.',
+        '2027-03-01.md': 'Sam was baking.',
+      },
+    });
+    expect((await phone.ask('what was Sam doing on 4 December 2026')).titles[0]).toBe('2026-12-05');
+  });
+
+  test.each([
+    ['Mom’s favorite color is teal', 'what is my mother’s favourite colour'],
+    ['Kids’ bday list: Lego', 'what is on the children’s birthday list'],
+  ])('"%s" is found by its other spellings', async (note, question) => {
+    const phone = await phoneWith([note, 'Soup']);
+    expect((await phone.ask(question)).titles).toEqual([note]);
+  });
+
   test('a decision is backed by what was said at its moment', async () => {
     const phone = await phoneWith();
     await phone.addMeeting(PRICING);

@@ -88,3 +88,34 @@ test('with no embedder, no note counts as unread', async () => {
   const phone = await phoneWith(['Gate code\nIt is 7781'], { prepare });
   expect(await phone.ask('gate code')).toMatchObject({ text: 'It is 7781', unread: 0 });
 });
+
+const onlyAbout = (pattern) => (text) => noise(pattern.test(text) ? 'one meaning' : text);
+
+test('a line of a daily list is found by its own meaning', async () => {
+  const day =
+    '2027-03-09\n- Call the plumber back\n- **Parked** on level 3\n- Soup needs more salt';
+  const { phone, embedder } = await withEmbedder(
+    [day, `Log\n${paragraphs(30)}`],
+    onlyAbout(/^Parked on level 3$|leave the car/),
+  );
+  expect(embedder.texts).toContain('Soup needs more salt');
+  expect((await phone.ask('where did I leave the car')).titles).toEqual(['2027-03-09']);
+});
+
+test('a name that is all over the library is left out of the question’s vector', async () => {
+  const { phone, embedder } = await withEmbedder([`Priya\n${paragraphs(30)}`, 'Tom likes soup']);
+  await phone.ask('what did Tom think of Priya’s report');
+  expect(embedder.texts.at(-1)).toBe('what did Tom think of their report');
+});
+
+test('a note just under the floor is shown as close, and is never a source', async () => {
+  const at = (cosine) => Float32Array.of(cosine, Math.sqrt(1 - cosine ** 2));
+  const { phone } = await withEmbedder(['Lent Tom 50 euros', 'Soup'], (text) =>
+    at({ 'who owes me money': 1, 'Lent Tom 50 euros': 0.28 }[text] ?? 0.1),
+  );
+  expect(await phone.ask('who owes me money')).toMatchObject({
+    text: 'Nothing saved about that yet.',
+    titles: [],
+    close: [{ quote: { text: 'Lent Tom 50 euros' } }],
+  });
+});

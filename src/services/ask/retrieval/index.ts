@@ -4,8 +4,8 @@ import type { Index } from '@/types/queue';
 import { EXPECTED_WORDS } from '../english';
 import type { Question } from '../question';
 import { findNearest } from '../vectors/nearest';
-import { findCandidates, readCandidates, weighTerms } from './keywords';
-import { matchesOf, weighMeaning } from './meaning';
+import { findCandidates, readCandidates, weighTerms, type Candidate } from './keywords';
+import { gistOf, matchesOf, nearMissesOf, weighMeaning } from './meaning';
 import { orderHits, type Hit } from './order';
 import { isClosed, type Scope } from './scope';
 import { createScorer } from './scoring';
@@ -13,17 +13,19 @@ import { createScorer } from './scoring';
 export const TOP_NOTES = 8;
 /** Some note must meet this share of the question's need, or nothing is saved about it. */
 const ENOUGH_COVERAGE = 0.42;
-/** Vectors count as much as keywords do, and up to this much more as the best keyword score falls. */
-const MEANING_WHEN_WORDS_FAIL = 2;
+/** Against the keyword score. A note found by meaning alone gets more as the best such score falls. */
+const MEANING_WEIGHTS = { always: 1.5, whenWordsFail: 2 };
 
 /** The best notes for a question. They answer it only if one of them `isRelevant`. */
 export async function retrieve(
   index: Index,
   question: Question,
   scope: Scope | null,
-  embedding: Promise<Embedding | null>,
-): Promise<Hit[]> {
+  embed: (text: string) => Promise<Embedding | null>,
+): Promise<{ hits: Hit[]; nearMisses: Candidate[] }> {
   const { terms, passagesANote } = await weighTerms(index, question.terms);
+  const gist = gistOf(question.text, terms);
+  const embedding = embed(gist);
   const byKeywords = [
     ...(scope?.keys.length ? await findCandidates(index, terms, scope.keys) : []),
     ...(isClosed(scope) ? [] : await findCandidates(index, terms, null)),
@@ -31,12 +33,14 @@ export async function retrieve(
   const embedded = await embedding;
   const keys = scope && isClosed(scope) ? scope.keys : null;
   const similar = embedded && (await findNearest(index, embedded, { also: byKeywords, keys }));
+  const nearMisses = similar ? nearMissesOf(similar) : [];
   const candidates = await readCandidates(index, [
     ...byKeywords,
     ...(similar ? matchesOf(similar) : []),
+    ...nearMisses,
   ]);
 
-  const meaningOf = similar && weighMeaning(question, similar, byKeywords, candidates);
+  const meaningOf = similar && weighMeaning({ gist, terms }, similar, byKeywords, candidates);
   const believed = candidates.filter(
     ({ id }) => byKeywords.includes(id) || meaningOf?.(id).likeness,
   );
@@ -45,11 +49,14 @@ export async function retrieve(
   const scoreWords = createScorer(terms, passagesANote, expected);
   const notes = Object.values(groupBy(believed, ({ key }) => key)).map(scoreWords);
   const topScore = Math.max(...notes.flatMap(({ passages }) => passages.map(({ score }) => score)));
-  const weight = 1 + MEANING_WHEN_WORDS_FAIL * Math.max(0, 1 - topScore);
+  const { always, whenWordsFail } = MEANING_WEIGHTS;
 
   const hits = notes.flatMap(({ passages: scored, coverage, titleCoverage }): Hit | [] => {
+    const hasWords = coverage >= ENOUGH_COVERAGE;
+    const isByMeaning = !hasWords && scored.some(({ id }) => meaningOf?.(id).isStrong);
+    const weight = always + (isByMeaning ? whenWordsFail * Math.max(0, 1 - topScore) : 0);
     const passages = scored
-      .map((passage) => ({ ...passage, likeness: 0, isStrong: false, ...meaningOf?.(passage.id) }))
+      .map((passage) => ({ ...passage, likeness: meaningOf?.(passage.id).likeness ?? 0 }))
       .sort((a, b) => b.score - a.score + weight * (b.likeness - a.likeness));
     const most = (measure: 'score' | 'likeness' | 'sentenceCoverage') =>
       Math.max(...passages.map((passage) => passage[measure]));
@@ -64,8 +71,11 @@ export async function retrieve(
       titleCoverage,
       passages,
       sentenceCoverage: most('sentenceCoverage'),
-      isRelevant: coverage >= ENOUGH_COVERAGE || passages.some(({ isStrong }) => isStrong),
+      isRelevant: hasWords || isByMeaning,
     };
   });
-  return orderHits(hits, question, scope).slice(0, TOP_NOTES);
+  return {
+    hits: orderHits(hits, question, scope).slice(0, TOP_NOTES),
+    nearMisses: candidates.filter(({ id }) => nearMisses.includes(id)),
+  };
 }

@@ -18,9 +18,12 @@ const NEWEST = 6;
 /** In a library of three notes no word is rare, so need is judged as if there were this many more. */
 const IMAGINED_NOTES = 1000;
 const NAME_NEED = 1.5;
+const EVERYWHERE = { share: 0.25, leastPassages: 20 };
 
 export interface WeighedTerm extends Term {
   passageCount: number;
+  /** So much of the library holds it that it tells few notes apart. */
+  isEverywhere: boolean;
   /** What a match adds to a score. */
   worth: number;
   /** Its share in deciding whether a note is about the question at all. The shares add up to 1. */
@@ -71,6 +74,7 @@ export async function weighTerms(index: Index, typed: Term[]) {
     return {
       ...term,
       passageCount,
+      isEverywhere: passageCount >= Math.max(EVERYWHERE.leastPassages, EVERYWHERE.share * passages),
       worth: (term.weight * (rarity(passageCount, passages) + rarity(noteCount, notes))) / 2,
       need: isNeeded ? term.weight * need : 0,
     };

@@ -1,3 +1,5 @@
+import { MONTH } from '../../english/dateWords';
+import { phrase } from '../../english/phrase';
 import { STOP_WORDS } from '../../english/wordLists';
 import { stemOf } from '../../english/words';
 import { FOLDED_LETTERS } from '../../text/fold';
@@ -5,6 +7,7 @@ import type { Term } from '../question';
 import { KIN_LENGTH } from './keywords';
 
 const WORD_OR_MARK = new RegExp(`[${FOLDED_LETTERS}]+|[.!?](?!\\S)|\\n`, 'g');
+const A_MONTH = phrase`^${MONTH}$`;
 /** "Books" has the stem of "booking", and is less likely to be meant. */
 const OTHER_FORM_WEIGHT = 0.6;
 const KIN_WEIGHT = 0.2;
@@ -19,6 +22,15 @@ interface MatchedSentence {
   hasExpected: boolean;
 }
 
+/** Asked about 16 March, it finds each 16 that stands beside no March. */
+function strayDayOf(terms: Term[]): RegExp | null {
+  const framing = terms.flatMap(({ word, isSubject }) => (isSubject ? [] : word));
+  const day = framing.find((word) => /^\d\d?(?!\d)/.test(word));
+  const month = framing.find((word) => A_MONTH.test(word))?.slice(0, 3);
+  if (!day || !month) return null;
+  return new RegExp(`(?<!${month}\\w*\\.? (?:the )?)\\b${day}\\b(?! (?:of )?${month})`, 'g');
+}
+
 /** Gives a function that finds where a question's terms stand in some folded text. */
 export function createMatcher(terms: Term[], expected?: RegExp) {
   const roles = new Map<string, number>([...'.!?\n'].map((mark) => [mark, FULL_STOP]));
@@ -26,6 +38,8 @@ export function createMatcher(terms: Term[], expected?: RegExp) {
   // Stemming is slow, and leaves a word's opening alone.
   const openings = new Set(terms.flatMap(({ forms }) => forms.map((form) => form.slice(0, 2))));
   const kin = terms.map(({ stem }) => (stem.length < KIN_LENGTH ? '' : stem.slice(0, KIN_LENGTH)));
+
+  const strayDay = strayDayOf(terms);
 
   function findRole(word: string): number {
     const mayMatch = openings.has(word.slice(0, 2));
@@ -42,7 +56,8 @@ export function createMatcher(terms: Term[], expected?: RegExp) {
     const sentences: MatchedSentence[] = [];
     let [all, pairs, bits, last, hasExpected] = [0, 0, 0, OTHER, false];
     let others = 0;
-    for (const word of `${folded}\n`.match(WORD_OR_MARK) ?? []) {
+    const text = strayDay ? folded.replace(strayDay, '') : folded;
+    for (const word of `${text}\n`.match(WORD_OR_MARK) ?? []) {
       let role = roles.get(word);
       if (role === undefined) roles.set(word, (role = findRole(word)));
       if (role === STOP) continue;

@@ -1,11 +1,13 @@
 import { clamp, mean, median, sumBy } from 'es-toolkit/math';
 import { contentStems } from '../../english/words';
-import type { Question } from '../question';
+import { foldText } from '../../text/fold';
+import { thoughtsIn } from '../vectors/thoughts';
 import type { Similarities } from '../vectors/nearest';
-import type { Candidate } from './keywords';
+import type { Candidate, WeighedTerm } from './keywords';
 
 /** The cosine below which a passage is not a match by its vector. */
 const FLOOR = 0.3;
+const NEAR_MISS = 0.25;
 /** A name has no paraphrase, and a long question would share some word with its answer. */
 const HIGHER_FLOOR = { missingName: 0.15, aWord: 0.05, fromWord: 3, mostForWords: 0.2 };
 const MOST_MATCHES = 16;
@@ -17,6 +19,15 @@ const LEAST_SPREAD = 0.05;
 const WITNESSES = 5;
 /** Likeness beyond shared words that is still only noise. */
 const NOISE = 0.1;
+
+/** What to embed. A name that is everywhere would bring up whichever passage says it most. */
+export function gistOf(question: string, terms: WeighedTerm[]): string {
+  const familiar = terms.flatMap((term) => (term.isName && term.isEverywhere ? term.word : []));
+  return question.replace(/(\p{Lu}\p{L}+)(['’]s\b)?/gu, (whole, name: string, owning?: string) => {
+    if (!familiar.includes(foldText(name))) return whole;
+    return owning ? 'their' : 'they';
+  });
+}
 
 /** The passages that a question's vector finds, nearest first. */
 export const matchesOf = ({ byPassage }: Similarities) =>
@@ -41,30 +52,50 @@ function chanceOf({ sample, count }: Similarities) {
   };
 }
 
+/** The passages that stand out from the library and yet fall just short of the floor. */
+export function nearMissesOf(similar: Similarities): number[] {
+  const least = Math.max(NEAR_MISS, chanceOf(similar).luckiest - (FLOOR - NEAR_MISS));
+  return [...similar.byPassage].flatMap(([id, cosine]) =>
+    cosine >= least && cosine < FLOOR ? id : [],
+  );
+}
+
+/** The cosine that an embedder which only counted words would give. */
+function overlapOf(asked: Set<string>, held: Set<string>): number {
+  const shared = [...asked].filter((stem) => held.has(stem)).length;
+  return shared / Math.sqrt(asked.size * held.size || 1);
+}
+
 /**
  * What its vector adds to each passage, as far as the embedder has earned trust on this question.
  * A strong match counts in full, and needs no shared word.
  */
 export function weighMeaning(
-  question: Question,
+  { gist, terms }: { gist: string; terms: WeighedTerm[] },
   similar: Similarities,
   byKeywords: number[],
   candidates: Candidate[],
 ) {
   const { byPassage } = similar;
   const { usual, spread, luckiest } = chanceOf(similar);
-  const asked = contentStems(question.text);
+  const asked = contentStems(gist);
   const { missingName, aWord, fromWord, mostForWords } = HIGHER_FLOOR;
   const floor = FLOOR + clamp(aWord * (asked.size - fromWord), 0, mostForWords);
+  // One shared word is much of a short question, and must not count against its note.
+  const overlapCost = asked.size <= fromWord ? 0.5 : 1;
 
   const matches = matchesOf(similar).map((id) => {
     const { title = '', words = '' } = candidates.find((each) => each.id === id) ?? {};
     const held = contentStems(`${title} ${words}`);
-    const shared = [...asked].filter((stem) => held.has(stem)).length;
+    const embedded = [held, ...thoughtsIn(words).map(contentStems)];
+    const overlap = Math.max(...embedded.map((stems) => overlapOf(asked, stems)));
     const cosine = byPassage.get(id) ?? 0;
-    const beyondWords = cosine - shared / Math.sqrt(asked.size * held.size || 1);
-    const lacksName = question.terms.some(({ stem, isName }) => isName && !held.has(stem));
-    const isStrong = cosine >= luckiest && beyondWords >= floor + (lacksName ? missingName : 0);
+    const beyondWords = cosine - overlap;
+    const lacksName = terms.some(({ stem, isName }) => isName && !held.has(stem));
+    const isStrong =
+      cosine >= luckiest &&
+      beyondWords > NOISE &&
+      cosine - overlapCost * overlap >= floor + (lacksName ? missingName : 0);
     return { id, beyondWords, isStrong };
   });
 
@@ -75,7 +106,7 @@ export function weighMeaning(
   const witnesses = byKeywords.slice(0, WITNESSES).flatMap((id) => byPassage.get(id) ?? []);
   const agreement =
     luckiest === Infinity ? 0 : (mean(witnesses) - usual) / Math.max(spread, LEAST_SPREAD);
-  const trust = clamp(insight - 1, 0, 1) * clamp(agreement - 1, 0, 1) || 0;
+  const trust = clamp(insight - 1, 0, 1) * clamp(agreement, 0, 1) || 0;
 
   return (id: number) => {
     const isStrong = matches.some((match) => match.id === id && match.isStrong);

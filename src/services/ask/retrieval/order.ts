@@ -1,16 +1,19 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { partition } from 'es-toolkit/array';
+import { clamp } from 'es-toolkit/math';
+import type { Span } from '@/types/calendar';
 import type { TextRange } from '@/types/note';
 import { NEVER_REPLACED } from '../english';
 import type { Question } from '../question';
 import { isGiven, type Scope } from './scope';
 
-const BOOSTS = { meant: 3, dated: 2, ofKind: 1.3, soonAfter: 1.5 };
-/** People write of a day in the week that follows it. */
-const SOON_AFTER_MS = 7 * 24 * 3600_000;
+const BOOSTS = { meant: 3, dated: 2, ofKind: 1.3 };
+/** People write of a day in the week that follows it, and of a month in the next. */
+const SOON_AFTER_DAYS = { least: 7, most: 31 };
 /** A sentence or a title that meets this share of the question's need states what was asked. */
 const STATES_IT = 0.8;
 /** A note that says the same as the best one may score this much lower, being longer or untitled. */
-const RIVAL_SHARE = 0.45;
+export const RIVAL_SHARE = 0.45;
 
 export interface Hit {
   key: number;
@@ -38,6 +41,14 @@ function newestFirst(hits: Hit[]): Hit[] {
   return [...rivals.sort((a, b) => b.createdAt - a.createdAt), ...rest];
 }
 
+/** Falls from the boost of the period itself to halfway, and then away. */
+function boostAfter({ start, end }: Span, createdAt: number): number {
+  const { least, most } = SOON_AFTER_DAYS;
+  const soon = clamp(end - start, least * millisecondsInDay, most * millisecondsInDay);
+  const lateness = (createdAt - end) / soon;
+  return lateness >= 0 && lateness < 1 ? 1 + (BOOSTS.dated - 1) * (1 - lateness / 2) : 1;
+}
+
 /** Orders hits by their scores and by what the question says of time and kind. */
 export function orderHits(hits: Hit[], question: Question, scope: Scope | null): Hit[] {
   const { period, wantsLatest, text } = question;
@@ -47,8 +58,7 @@ export function orderHits(hits: Hit[], question: Question, scope: Scope | null):
   function boostOf({ key, createdAt }: Hit) {
     if (inScope.has(key) && isGiven(scope)) return BOOSTS.meant;
     if (inScope.has(key)) return isDated ? BOOSTS.dated : BOOSTS.ofKind;
-    const sincePeriod = period ? createdAt - period.end : -1;
-    return sincePeriod >= 0 && sincePeriod < SOON_AFTER_MS ? BOOSTS.soonAfter : 1;
+    return period ? boostAfter(period, createdAt) : 1;
   }
 
   const boosted = hits
@@ -56,6 +66,8 @@ export function orderHits(hits: Hit[], question: Question, scope: Scope | null):
     .sort((a, b) => b.score - a.score || b.createdAt - a.createdAt || b.key - a.key);
   // Where the day or the meeting that was named states it, other days would only mislead.
   const named = isDated ? boosted.filter(({ key }) => inScope.has(key)) : [];
-  const kept = named.some(statesIt) ? named : boosted;
-  return NEVER_REPLACED.test(text) ? kept : newestFirst(kept);
+  const isStatedThen = named.some(statesIt);
+  const kept = isStatedThen ? named : boosted;
+  const isAboutThePast = NEVER_REPLACED.test(text) || (period && !isStatedThen);
+  return isAboutThePast ? kept : newestFirst(kept);
 }

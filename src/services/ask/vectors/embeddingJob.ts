@@ -1,11 +1,14 @@
+import type { Embedding, Intelligence, ModelResult } from '@/types/intelligence';
 import type { Note } from '@/types/note';
 import type { JobKind, JobOutcome } from '@/types/queue';
+import { succeed } from '@/types/result';
 import type { SqlValue } from '@/types/storage';
 import type { Core } from '../../core';
 import { hashOf } from '../../names/pieces';
 import { plainText } from '../../text/plainText';
 import { passagesOf, type Passage } from '../passages';
-import { toBytes, toSketch } from './encoding';
+import { endToEnd, toBytes, toSketch } from './encoding';
+import { thoughtsIn } from './thoughts';
 
 export const EMBEDDING = 'embedding';
 /** Then other jobs, and questions, have their turn. */
@@ -18,9 +21,22 @@ interface Progress {
   hashes: Set<number>;
 }
 
-function textToEmbed({ title }: Note, { markdown }: Passage): string {
+async function embedPassage(
+  intelligence: Intelligence,
+  { title }: Note,
+  { markdown }: Passage,
+): Promise<ModelResult<{ model: string; vectors: Embedding['vector'][] }>> {
   const text = plainText(markdown);
-  return text.startsWith(title) ? text : `${title}\n${text}`;
+  const whole = await intelligence.embed(text.startsWith(title) ? text : `${title}\n${text}`);
+  if (!whole.ok) return whole;
+  const { model, vector } = whole.value;
+  const vectors = [vector];
+  for (const thought of thoughtsIn(markdown.split('\n').map(plainText).join('\n'))) {
+    const embedded = await intelligence.embed(thought);
+    if (!embedded.ok && embedded.reason === 'busy') return embedded;
+    if (embedded.ok && embedded.value.model === model) vectors.push(embedded.value.vector);
+  }
+  return succeed({ model, vectors });
 }
 
 export function createEmbeddingJob({ device, index }: Core): JobKind {
@@ -46,16 +62,18 @@ export function createEmbeddingJob({ device, index }: Core): JobKind {
       const made: SqlValue[][] = [];
       const kept: SqlValue[][] = [];
       let halt: JobOutcome | null = null;
-      let done = 0;
+      let [done, calls] = [0, 0];
       for (const passage of waiting.slice(0, HASHED_A_STEP)) {
         const hash = hashOf(note.title + passage.markdown.trim());
         if (hashes.has(hash)) kept.push([passage.id, note.key, hash]);
         else {
-          if (made.length === EMBEDDED_A_STEP) break;
-          const embedded = await device.intelligence.embed(textToEmbed(note, passage));
+          if (calls >= EMBEDDED_A_STEP) break;
+          const embedded = await embedPassage(device.intelligence, note, passage);
           if (embedded.ok) {
-            const { model, vector } = embedded.value;
-            made.push([note.key, hash, passage.id, model, toSketch(vector), toBytes(vector)]);
+            const { model, vectors } = embedded.value;
+            const blobs = [toSketch, toBytes].map((encode) => endToEnd(vectors.map(encode)));
+            made.push([note.key, hash, passage.id, model, ...blobs]);
+            calls += vectors.length;
             hashes.add(hash);
           } else if (embedded.reason === 'busy') halt = 'busy';
           // One passage in a language without an embedder must not hold up all the others.

@@ -1,5 +1,7 @@
+import { range } from 'es-toolkit/math';
+
 const SKETCH_BITS = 256;
-const SKETCH_BYTES = SKETCH_BITS / 8;
+export const SKETCH_BYTES = SKETCH_BITS / 8;
 const HALVES = SKETCH_BITS / 16;
 
 /** A byte a dimension: a quarter of the room, and cosines stay within about 0.002. */
@@ -7,6 +9,10 @@ export function toBytes(vector: Float32Array): Uint8Array {
   const largest = vector.reduce((most, value) => Math.max(most, Math.abs(value)), 0) || 1;
   return Uint8Array.from(vector, (value) => Math.round((value * 127) / largest));
 }
+
+/** A passage's vectors are stored end to end, and so are their sketches. */
+export const endToEnd = (parts: Uint8Array[]) =>
+  Uint8Array.from(parts.flatMap((part) => [...part]));
 
 export function cosine(unit: Float32Array, bytes: Uint8Array): number {
   const stored = new Int8Array(bytes.buffer, bytes.byteOffset, bytes.length);
@@ -19,6 +25,11 @@ export function cosine(unit: Float32Array, bytes: Uint8Array): number {
   }
   return product / Math.sqrt(squares) || 0;
 }
+
+export const cosinesOf = (unit: Float32Array, vectors: Uint8Array) =>
+  range(0, vectors.length, unit.length).map((start) =>
+    cosine(unit, vectors.subarray(start, start + unit.length)),
+  );
 
 /**
  * The signs of the vector after a fixed rotation (sign flips, then Walsh-Hadamard). The share of

@@ -2,19 +2,19 @@ import type { Embedding } from '@/types/intelligence';
 import type { Index } from '@/types/queue';
 import { LIST, list } from '../../index/lists';
 import { PLACE_BITS } from '../passages';
-import { cosine, distances, toSketch } from './encoding';
+import { cosinesOf, distances, SKETCH_BYTES, toSketch } from './encoding';
 
-/** Sketches a query. The screen draws while the next are read, and none stays in memory. */
+/** Passages a query. The screen draws while the next are read, and none stays in memory. */
 const PAGE = 4096;
 const SHORTLIST = 96;
 const SAMPLE = 40;
 
 export interface Similarities {
-  /** Cosines by passage id: of the nearest passages, and of those that were asked for. */
+  /** Each passage's best cosine: of the nearest passages, and of those that were asked for. */
   byPassage: Map<number, number>;
   /** Cosines of passages taken evenly from the library: what chance alone gives. */
   sample: number[];
-  /** How many passages were compared. */
+  /** How many vectors were compared. */
   count: number;
 }
 
@@ -25,23 +25,28 @@ async function scanSketches(index: Index, { model, vector }: Embedding, keys: nu
   const spread: number[] = [];
   let count = 0;
   for (let after: number | undefined = -1; after !== undefined;) {
-    const [page] = await index.query<{ ids: string; sketches: Uint8Array | null }>(
-      `SELECT json_group_array(passage) AS ids, CAST(group_concat(sketch, '') AS BLOB) AS sketches
+    const [page] = await index.query<{ ids: string; sizes: string; sketches: Uint8Array | null }>(
+      `SELECT json_group_array(passage) AS ids, json_group_array(length(sketch) / ${SKETCH_BYTES}) AS sizes,
+              CAST(group_concat(sketch, '') AS BLOB) AS sketches
        FROM (SELECT passage, sketch FROM vectors INDEXED BY sketches
              WHERE model = ? AND passage > ? ${scope} ORDER BY passage LIMIT ${PAGE})`,
       keys ? [model, after, list(keys)] : [model, after],
     );
     if (!page?.sketches) break;
     const ids = JSON.parse(page.ids) as number[];
+    const sizes = JSON.parse(page.sizes) as number[];
     const found = distances(sketch, page.sketches);
     const bound = nearest[SHORTLIST - 1]?.distance ?? found.slice().sort()[SHORTLIST] ?? Infinity;
-    for (let row = 0; row < ids.length; row++) {
-      const distance = found[row] as number;
+    for (let row = 0, at = 0; row < ids.length; row++) {
+      let distance = found[at++] as number;
+      for (let left = sizes[row] as number; left > 1; left--) {
+        distance = Math.min(distance, found[at++] as number);
+      }
       if (distance <= bound) nearest.push({ id: ids[row] as number, distance });
     }
     nearest = nearest.sort((a, b) => a.distance - b.distance || b.id - a.id).slice(0, SHORTLIST);
     spread.push(...takeEvenly(ids));
-    count += ids.length;
+    count += found.length;
     after = ids[PAGE - 1];
   }
   return { nearest: nearest.map(({ id }) => id), sample: takeEvenly(spread), count };
@@ -63,6 +68,10 @@ export async function findNearest(
     `SELECT passage, vector FROM vectors WHERE model = ? AND passage IN ${LIST}`,
     [question.model, list([...nearest, ...sample, ...also])],
   );
-  const byPassage = new Map(rows.map((row) => [row.passage, cosine(question.vector, row.vector)]));
-  return { byPassage, count, sample: sample.flatMap((id) => byPassage.get(id) ?? []) };
+  const cosines = new Map(rows.map((row) => [row.passage, cosinesOf(question.vector, row.vector)]));
+  return {
+    byPassage: new Map([...cosines].map(([id, each]) => [id, Math.max(...each)])),
+    sample: sample.flatMap((id) => cosines.get(id) ?? []),
+    count,
+  };
 }
