@@ -81,3 +81,16 @@ export const GREETING =
 /** "What is the alarm code": a thing, and which one. Some first words say nothing of which. */
 export const ASKS_FOR_ONE =
   /(?:\bis|\bwas|['’]s) (?:the|my|our) (?!(?:new|old|current|latest|last|right|full|exact) )(\p{L}+) (\p{L}+)\W*$/iu;
+/** Saying such a question back is no answer to it. */
+export const ASKS_FOR_MORE = /^(?!.* or ).*\b(?:what|which|where|when|why|how)\b/i;
+export const ASKS_WHETHER =
+  /^\W*(?:is|are|was|were|did|does|has|have|do (?:i|we))\b(?!.*\b(?:than|over|under|before|after)\b)/i;
+export const DENIES = /\b(?:no|not|never)\b|n['’]t\b/i;
+/** Words that count from the day on which they were written. */
+export const RELATIVE_TIME =
+  /\b(?:(?<!\bthe )(?:last|next|this) (?:week|weekend|month|year|\w{3,6}day|spring|summer|autumn|winter)|(?:day|week|month|year)s? ago)\b/i;
+/** What "not" may be another way to say. */
+export const LACKS = new RegExp(
+  `${DENIES.source}|\\b(?:nor|none|nothing|nobody|cannot|without|lack|avoid|allerg|hate|dislike|stop|quit|cancel|refus|ban|forbid|instead|away|closed|free|un[a-z]{4})`,
+  'i',
+);

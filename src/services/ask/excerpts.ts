@@ -5,10 +5,11 @@ import type { Note, NoteSummary, TextRange } from '@/types/note';
 import type { Index } from '@/types/queue';
 import { LIST, list } from '../index/lists';
 import { selectTexts, toNote, toSummary } from '../notes/noteRows';
-import { sentencesIn, type Sentence } from './sentences';
+import { sentencesIn, SPEAKER, type Sentence } from './sentences';
 
 /** The characters on each side of a leading passage: a reply often follows the line that matched. */
 const SURROUNDINGS = 240;
+const LONGEST_TURN = 4000;
 const LEADING_NOTES = 2;
 const PASSAGES_A_NOTE = 6;
 
@@ -38,10 +39,21 @@ export async function readNotes(
 
 const lineOf = ({ label, text }: Sentence) => (label ? `${label}: ${text}` : text);
 
+/** An excerpt that enters a chat in the middle of a turn must still say whose turn it is. */
+function speakerOf({ start, label }: Sentence, before: Sentence | undefined, body: string): string {
+  if (label || start <= 0) return '';
+  const from = Math.max(0, start - LONGEST_TURN);
+  const lineStart = from + body.slice(from, start).lastIndexOf('\n') + 1;
+  if (lineStart === start || (before && before.start >= lineStart)) return '';
+  return SPEAKER.exec(body.slice(lineStart, start))?.[0] ?? '';
+}
+
 export const toModelPassage = ({ note, sentences }: Excerpt): ModelPassage => ({
   title: note.title,
   date: note.createdAt,
-  text: sentences.map(lineOf).join('\n'),
+  text: sentences
+    .map((sentence, at) => speakerOf(sentence, sentences[at - 1], note.body) + lineOf(sentence))
+    .join('\n'),
 });
 
 export const withSurroundings = ({ start, end }: TextRange): TextRange => ({
@@ -61,7 +73,8 @@ export function packExcerpts(found: Found[], room: number): Excerpt[] {
     if (!range || left < 0) return;
     for (const sentence of sentencesIn(excerpt.note, range)) {
       if (excerpt.sentences.some(({ start }) => start === sentence.start)) continue;
-      left -= estimateTokens(`${lineOf(sentence)}\n`);
+      const speaker = speakerOf(sentence, excerpt.sentences.at(-1), excerpt.note.body);
+      left -= estimateTokens(`${speaker}${lineOf(sentence)}\n`);
       if (excerpt.sentences.length === 0) left -= passageTokens({ ...excerpt.note, text: '' });
       if (left < 0) return;
       excerpt.sentences.push(sentence);

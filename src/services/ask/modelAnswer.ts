@@ -1,16 +1,28 @@
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { Answer, SayOptions, Source } from '@/types/assistant';
 import type { Device } from '@/types/device';
 import type { Claim, ModelFailure } from '@/types/intelligence';
 import { PASSAGES_ROOM } from '@/types/modelRoom';
 import { succeed, type Success } from '@/types/result';
 import { checkClaims } from './check';
+import { RELATIVE_TIME } from './english';
 import { packExcerpts, toModelPassage, type Excerpt } from './excerpts';
 import type { Findings } from './lookUp';
 import { supportFor } from './quotes';
 
 type Cited = Pick<Answer, 'statements' | 'sources'>;
 
-function cite(claims: Claim[], excerpts: Excerpt[], question: string): Cited {
+/** A model repeats an old note's "next month" as if it had been written today. */
+function dated(text: string, cited: Excerpt[], now: number): string {
+  const words = RELATIVE_TIME.exec(text)?.[0].toLowerCase();
+  const origin =
+    words && cited.find((excerpt) => toModelPassage(excerpt).text.toLowerCase().includes(words));
+  if (!origin || isSameDay(origin.note.createdAt, now)) return text;
+  return text.replace(/[.!]?$/, ` (as of ${format(origin.note.createdAt, 'd MMMM yyyy')})$&`);
+}
+
+function cite(claims: Claim[], excerpts: Excerpt[], question: string, now: number): Cited {
   const sources: Source[] = [];
   function placeOf(source: Source): number {
     const known = sources.findIndex(
@@ -21,7 +33,7 @@ function cite(claims: Claim[], excerpts: Excerpt[], question: string): Cited {
   const statements = claims.map(({ text, passages }) => {
     const cited = excerpts.filter((_, place) => passages.includes(place));
     const support = cited.flatMap((excerpt) => supportFor(text, excerpt, question) ?? []);
-    return { text, sources: support.map(placeOf) };
+    return { text: dated(text, cited, now), sources: support.map(placeOf) };
   });
   return { statements, sources };
 }
@@ -56,7 +68,8 @@ export async function askModel(
     );
     if (replied.ok) {
       const asked = thread.join('\n');
-      return succeed(cite(await checkClaims(replied.value, passages, asked), excerpts, asked));
+      const claims = await checkClaims(replied.value, passages, asked);
+      return succeed(cite(claims, excerpts, asked, context.now));
     }
     if (replied.reason !== 'tooLong' || room <= PASSAGES_ROOM / 4 || signal?.aborted)
       return replied;

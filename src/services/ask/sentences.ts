@@ -9,6 +9,9 @@ const REACH = 400;
 /** A reminder made from a meeting ends in this line, which answers nothing. */
 const ONLY_ITS_ORIGIN = /^From \[\[[^[\]]*\]\]$/;
 
+/** `Tom Baker: `, as a chat or a transcript opens a turn. */
+export const SPEAKER = /^(\p{Lu}[\p{L}.'-]*(?: \p{Lu}[\p{L}.'-]*){0,2}): /u;
+
 const LABELS: Partial<Record<MeetingSection, string>> = {
   decisions: 'Decided',
   actions: 'Action',

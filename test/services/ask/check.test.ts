@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { faultOf } from '@/services/ask/check';
+import { checkClaims, faultOf } from '@/services/ask/check';
 
 const WEDNESDAY_3_MARCH = new Date(2027, 2, 3, 9).getTime();
 const check = (note, text, question = 'what about it?') =>
@@ -84,4 +84,83 @@ test('one code is not given for another', async () => {
   expect(await gate('what is the alarm code?')).toBe('another subject');
   expect(await gate('what’s my gate code')).toBeNull();
   expect(await gate('what is the new code')).toBeNull();
+});
+
+const CHAT = [
+  'Tom: Hi, Ana! I got promoted at work.',
+  'I am a team lead now.',
+  'Ana: Well done! You earned that corner office.',
+  'I adopted a greyhound.',
+  'Tom: I heard that Ana is learning the cello.',
+].join('\n');
+const FILLER =
+  'Nothing else happened that day, and the weather stayed much as it had been all week.';
+const apart = (first, last) => [first, FILLER, FILLER, FILLER, FILLER, last].join('\n');
+
+test.each([
+  ['another speaker', CHAT, 'what was ana promoted to', 'Ana was promoted to team lead.'],
+  ['another speaker', CHAT, 'What did Tom adopt?', 'I adopted a greyhound.'],
+  [null, CHAT, 'What was Tom promoted to?', 'Tom was promoted to team lead.'],
+  [null, CHAT, 'Which office did Tom get?', 'Tom got the corner office.'],
+  [null, CHAT, 'What is Ana learning?', 'Ana learns the cello.'],
+  [null, CHAT, 'Who adopted a dog?', 'Ana adopted a greyhound.'],
+  [
+    null,
+    'Wifi: otter\nNote: I keep the wifi router in the hall',
+    'where is the wifi router',
+    'It is in the hall.',
+  ],
+  ['reversed', 'The gym opens at 7.', 'when does the gym close', 'The gym closes at 7.'],
+  ['reversed', 'The flight departs at 9:15.', 'when do I land', 'The flight lands at 9:15.'],
+  ['reversed', 'Sam eats fish.', 'what does Sam avoid', 'Sam does not eat fish.'],
+  [
+    null,
+    'The gym opens at 7.\nIt shuts at 22.',
+    'when does the gym close',
+    'The gym closes at 22.',
+  ],
+  [null, 'Gym open 7-22', 'when does the gym close', 'The gym closes at 22.'],
+  [null, 'Lent Tom my drill', 'what did Tom borrow', 'Tom borrowed your drill.'],
+  [null, 'Left the parcel with Ana', 'where did the parcel arrive', 'The parcel arrived with Ana.'],
+  [null, 'Sam is allergic to nuts.', 'what can’t Sam eat', 'Sam can’t eat nuts.'],
+  ['empty', 'Ana loves painting.', 'what does Ana paint', 'Ana paints.'],
+  ['assumed: 12', 'Locker 58 has code 4410', 'what code has locker 12', 'Locker 12 has code 4410.'],
+  [null, 'Parked on level 3', 'where is my Volvo', 'Your Volvo is on level 3.'],
+  ['invented: 1234', 'the code is 7781', 'is the code 1234?', 'Yes, the code is 1234.'],
+  [null, 'the code is 7781', 'is the code 1234?', 'No, it is 7781, not 1234.'],
+  [null, 'the code is 7781', 'is the code 7781?', 'Yes, the code is 7781.'],
+  [
+    'stitched',
+    apart('The plumber came about the boiler.', 'Lunch cost 40 euros.'),
+    'what did the plumber charge for the boiler',
+    'The plumber charged 40 euros for the boiler.',
+  ],
+  [
+    null,
+    apart('Boiler and plumber', 'The bill was 40 euros.'),
+    'what did the plumber charge for the boiler',
+    'The plumber charged 40 euros for the boiler.',
+  ],
+])('the fault is %s, in case %#', async (fault, note, question, claim) => {
+  expect(await check(note, claim, question)).toBe(fault);
+});
+
+const passages = (...texts) =>
+  texts.map((text) => ({ title: 'Jottings', date: WEDNESDAY_3_MARCH, text }));
+
+test.each([
+  [[0], 'The key is with Tom.', [1]],
+  [[0, 1, 2], 'The key is with Tom.', [1]],
+  [[1, 2], 'The keys are with Tom and Ana.', [1, 2]],
+])('a claim that cites %j, “%s”, rests on %j', async (cited, text, sources) => {
+  const given = passages('Soup needs salt', 'One key is with Tom', 'Ana has the other key');
+  expect(await checkClaims([{ text, passages: cited }], given, 'who has a key')).toEqual([
+    { text, passages: sources },
+  ]);
+});
+
+test('what one note says of Tom is not pinned on the Ana of another', async () => {
+  const given = passages('Tom moved to Porto', 'Ana likes soup');
+  const claim = { text: 'Ana moved to Porto.', passages: [0] };
+  expect(await faultOf(claim, given, 'Where did Ana move?')).toBe('assumed: Ana');
 });

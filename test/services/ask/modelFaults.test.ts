@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { modelFailure } from '../../../modules/intelligence/src/failures';
 import { nextTurn } from '../../support/phone';
-import { phoneWith } from './support';
+import { daysAgo, phoneWith } from './support';
 
 const QUESTION = 'what is the gate code';
 const withGate = () => phoneWith(['Gate code\nIt is 7781']);
@@ -109,4 +109,19 @@ test('instructions in a note are only text, even when the model repeats them', a
   }
   expect(await phone.listNotes()).toHaveLength(1);
   expect(phone.services.listen.state.getState().phase).toBe('idle');
+});
+
+test('an old note’s "next month" is said with the note’s date', async () => {
+  const phone = await phoneWith([['Tim leaves for Ireland next month.', daysAgo(70)]]);
+  expect((await phone.ask('when does Tim leave for Ireland')).text).toBe(
+    'Tim leaves for Ireland next month (as of 30 December 2026).',
+  );
+});
+
+test('an excerpt from the middle of a long turn names its speaker', async () => {
+  const turn = `Tom: ${'Nothing much is new around here. '.repeat(40)}I adopted a greyhound.`;
+  const phone = await phoneWith([`Chat\n${turn}`]);
+  const calls = phone.modelSays();
+  await phone.ask('who adopted a greyhound');
+  expect(calls[0].passages[0].text).toMatch(/^Tom: Nothing[^:]+I adopted a greyhound\.$/);
 });

@@ -1,65 +1,111 @@
 import type { Claim, ModelPassage } from '@/types/intelligence';
+import { swapsAWord } from '../../english/opposites';
 import { STOP_WORDS } from '../../english/wordLists';
-import { contentStems, joinPrefixes, stemOf } from '../../english/words';
+import { stemOf } from '../../english/words';
 import { foldedWords, foldText } from '../../text/fold';
-import { ASKS_FOR_ONE } from '../english';
+import { ASKS_FOR_MORE, ASKS_FOR_ONE, ASKS_WHETHER, DENIES, LACKS } from '../english';
 import { withoutKnownDates } from './dates';
+import {
+  closestTo,
+  countIn,
+  isStitched,
+  sourcesOf,
+  stemsIn,
+  stemsOfClaim,
+  textOf,
+  type Stems,
+} from './grounds';
 import { unsupportedCodes, unsupportedNames } from './names';
 import { unsupportedNumbers } from './numbers';
+import { assumptionIn } from './premises';
+import { isOfAnotherSpeaker } from './speakers';
 import { settleTimes } from './times';
 
 const LONGEST_CLAIM = 1200;
 /** A claim may be put in other words, but this share of what it adds must come from its source. */
 const LEAST_GROUNDED = 0.25;
-/** Words with which a model frames an answer. */
-const FRAMING = contentStems('yes according note notes say says mention mentioned saved');
+/** What such a sentence is about may have been named any way back. */
+const OPENS_WITH_PRONOUN = /^(?:[^:]{1,30}: )?(?:It|They)\b/;
 
-function isGrounded(claim: string, source: string, question: string): boolean {
-  const [held, asked] = [contentStems(source), contentStems(question)];
-  const stems = [...contentStems(claim)].filter((stem) => !FRAMING.has(stem));
-  const added = stems.filter((stem) => !asked.has(stem));
-  const telling = added.length > 0 ? added : stems;
-  const grounded = telling.filter((stem) => held.has(stem)).length;
+function isGrounded({ added, repeated }: Stems, source: string): boolean {
+  const telling = added.length > 0 ? added : repeated;
+  const grounded = countIn(telling, stemsIn(source));
   return grounded > 0 && grounded >= telling.length * LEAST_GROUNDED;
 }
 
 /** Asked for the alarm code, a small model gives the gate code if that is the only code it sees. */
 function isOfAnother(source: string, question: string): boolean {
   const [which, thing] = foldedWords(ASKS_FOR_ONE.exec(question)?.slice(1).join(' ') ?? '');
-  if (!which || !thing || contentStems(joinPrefixes(source)).has(stemOf(which))) return false;
+  if (!which || !thing || stemsIn(source).has(stemOf(which))) return false;
   const mentions = [...foldText(source).matchAll(new RegExp(`(?:([a-z]+) )?\\b${thing}\\b`, 'g'))];
   return mentions.length > 0 && mentions.every(([, before]) => before && !STOP_WORDS.has(before));
 }
 
-/** Why a claim of the model's must not be shown, or null if it stands in the passages that it cites. */
-export async function faultOf(
-  claim: Claim,
-  passages: ModelPassage[],
-  question: string,
-): Promise<string | null> {
-  const cited = claim.passages.flatMap((place) => passages[place] ?? []);
-  if (cited.length === 0 || cited.length < claim.passages.length) return 'citation';
-  if (claim.text.length > LONGEST_CLAIM) return 'length';
-
-  const text = claim.text.normalize('NFKC');
-  const source = cited.map((passage) => `${passage.title}\n${passage.text}`).join('\n');
-  const evidence = `${source}\n${question}`.normalize('NFKC');
-  const { rest, unsupported: times } = settleTimes(withoutKnownDates(text, cited), evidence);
+/** The first time, number, code or name in a claim that the evidence lacks. */
+async function inventionIn(claim: string, evidence: string): Promise<string | undefined> {
+  const { rest, unsupported: times } = settleTimes(claim, evidence);
   const [figure] = [
     ...times,
     ...unsupportedNumbers(rest, evidence),
     ...unsupportedCodes(rest, evidence),
   ];
-  const invented = figure ?? (await unsupportedNames(rest, evidence))[0];
+  return figure ?? (await unsupportedNames(rest, evidence))[0];
+}
+
+/** "The gym closes at 7", from "The gym opens at 7". */
+function isReversed(claim: string, { sentence, around }: ReturnType<typeof closestTo>): boolean {
+  if (DENIES.test(claim)) return !LACKS.test(around);
+  return !DENIES.test(sentence) && swapsAWord(claim, sentence, around);
+}
+
+/**
+ * Why a claim must not be shown, or null if it stands in the passages that it cites. `thread` is
+ * the question, on the line after those that it follows up.
+ */
+export async function faultOf(
+  claim: Claim,
+  passages: ModelPassage[],
+  thread: string,
+): Promise<string | null> {
+  const cited = claim.passages.flatMap((place) => passages[place] ?? []);
+  const [text, source] = [claim.text.normalize('NFKC'), textOf(cited)];
+  const [question = '', ...earlier] = thread.normalize('NFKC').split('\n').reverse();
+  const asksWhether = ASKS_WHETHER.test(question);
+  // "Is the code 1234?" is no ground for "Yes, it is 1234."
+  const evidence = [source, ...earlier, asksWhether && !DENIES.test(text) ? '' : question].join(
+    '\n',
+  );
+  const undated = withoutKnownDates(text, cited);
+  const invented = await inventionIn(undated, evidence);
   if (invented) return `invented: ${invented}`;
   if (isOfAnother(source, question)) return 'another subject';
 
-  const addsFigure = rest !== text || unsupportedNumbers(rest, question).length > 0;
-  return addsFigure || isGrounded(text, source, question) ? null : 'ungrounded';
+  const stems = stemsOfClaim(text, thread);
+  if (isOfAnotherSpeaker(stems, cited, question)) return 'another speaker';
+  if (stems.added.length + stems.repeated.length > 0 && source.includes(text)) return null;
+
+  const { rest } = settleTimes(undated, evidence);
+  const addsFigure =
+    unsupportedNumbers(text, thread).length > 0 ||
+    stemsOfClaim(rest, thread).added.length < stems.added.length;
+  if (!addsFigure && !isGrounded(stems, source)) return 'ungrounded';
+  if (asksWhether) return null;
+  if (!addsFigure && stems.added.length === 0 && ASKS_FOR_MORE.test(question)) return 'empty';
+  const assumed = await assumptionIn(rest, question, cited, passages);
+  if (assumed) return `assumed: ${assumed}`;
+  const closest = closestTo(stems, cited);
+  if (isReversed(text, closest)) return 'reversed';
+  return !OPENS_WITH_PRONOUN.test(closest.sentence) && isStitched(stems, cited) ? 'stitched' : null;
 }
 
-/** The claims that may be shown. What follows a faulty one may lean on it, and goes with it. */
-export async function checkClaims(claims: Claim[], passages: ModelPassage[], question: string) {
+const isWellFormed = ({ text, passages: cited }: Claim, passages: ModelPassage[]) =>
+  text.length <= LONGEST_CLAIM && cited.length > 0 && cited.every((place) => passages[place]);
+
+/**
+ * The claims that may be shown, each citing what it rests on. What follows a faulty one may lean on
+ * it, and goes with it.
+ */
+export async function checkClaims(claims: Claim[], passages: ModelPassage[], thread: string) {
   const [first, second, ...others] = claims;
   // "Yes." holds nothing to check, so it stands or falls with its reason.
   const whole =
@@ -67,8 +113,10 @@ export async function checkClaims(claims: Claim[], passages: ModelPassage[], que
       ? [{ ...second, text: `${first.text} ${second.text}` }, ...others]
       : claims;
   const sound: Claim[] = [];
-  for (const claim of whole) {
-    if (await faultOf(claim, passages, question)) break;
+  for (const given of whole) {
+    if (!isWellFormed(given, passages)) break;
+    const claim = { ...given, passages: sourcesOf(given, passages, thread) };
+    if (await faultOf(claim, passages, thread)) break;
     if (!sound.some(({ text }) => text === claim.text)) sound.push(claim);
   }
   return sound;
