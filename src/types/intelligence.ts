@@ -77,6 +77,8 @@ export interface Intelligence {
     context: AnswerContext,
   ): Promise<ModelResult<Claim[]>>;
   summarize(transcript: TranscriptLine[], language: string): Promise<ModelResult<WindowSummary>>;
+  /** Puts the decision or task in the last of a few English lines into a few words. Unchecked. */
+  restate(lines: TranscriptLine[], type: 'decision' | 'action'): Promise<ModelResult<Finding[]>>;
   /** Joins the summaries of a meeting's windows into one. */
   condense(
     summaries: string[],

@@ -43,6 +43,10 @@ export function createIntelligence({ keep }: BaseStandIns) {
       }),
     summarize: (lines) =>
       reply(around(room.WINDOW_ROOM) + sumBy(lines, room.lineTokens), () => pickSummary(lines)),
+    restate: (lines, type) =>
+      reply(sumBy(lines, room.lineTokens), () =>
+        lines.slice(-1).map(({ text }) => ({ type, text, line: lines.length - 1 })),
+      ),
     condense: (summaries) =>
       reply(around(room.SUMMARIES_ROOM) + sumBy(summaries, room.summaryTokens), () =>
         pickOpening(summaries.flatMap((summary) => sentencesOf(summary).slice(0, 1))),

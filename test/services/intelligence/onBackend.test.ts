@@ -27,6 +27,7 @@ afterEach(() => vi.useRealTimers());
 test.each([
   '{"sentence": "7781", "notes": [1]}',
   '{"sentence": "7781", "notes": [1]} Wait, let me correct it. {"sentence": "", "notes": []}',
+  '{"sentence": "7781", "notes": [7]}',
   '{"sentence": "7781 [1]", "notes": [1]',
   '```json\n{"sentence": "7781", "notes": ["[1]", 1]}\n```',
   'Here you are: {"sentence": 7781, "notes": "1"} Anything else?',
@@ -65,6 +66,26 @@ test('an old note’s "tomorrow" reaches the model as a date', async () => {
   ]);
   const [, prompt] = backend.generate.mock.calls[0];
   expect(prompt).toMatch(/Dentist on Thursday 4 March 2027, says USA Today.*\n.*Dentist tomorrow/);
+});
+
+test('so does its "last Friday"', async () => {
+  const { backend, ask } = replying('');
+  await ask([{ ...GATE, text: 'Ran last Friday. Rent is due the last Friday of May.' }]);
+  expect(backend.generate.mock.calls[0][1]).toContain(
+    'Ran on Friday 26 February 2027. Rent is due the last Friday of May.',
+  );
+});
+
+test('a remark is put to the model after what led up to it', async () => {
+  const { intelligence, backend } = replying(
+    '{"text": "Draft the email", "owner": "Maya", "due": ""}',
+  );
+  expect(must(await intelligence.restate(LINES, 'action'))).toEqual([
+    { type: 'action', text: 'Draft the email', owner: 'Maya', line: 1 },
+  ]);
+  expect(backend.generate.mock.calls[0][1]).toBe(
+    'Before: "We decided to raise prices."\nRemark: "Maya: I will draft the email by Friday."',
+  );
 });
 
 test('a window keeps its readable findings, even when the reply breaks off', async () => {

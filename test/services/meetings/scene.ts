@@ -38,12 +38,12 @@ export const texts = (items) => items.map(({ text }) => text);
 export const reply = (findings, more = {}) =>
   succeed({ title: '', summary: '', findings, ...more });
 
-/** `model.summarize(lines)` and `model.condense(summaries)` may answer in the stand-in's place. */
+/** `model.summarize`, `model.restate` and `model.condense` may answer in the stand-in's place. */
 export async function startScene(model = {}) {
   const calls = [];
   const phone = await startPhone({
     prepare({ intelligence }) {
-      for (const name of ['summarize', 'condense']) {
+      for (const name of ['summarize', 'restate', 'condense']) {
         const standIn = intelligence[name];
         intelligence[name] = async (input, language) => {
           const call = { name, input };

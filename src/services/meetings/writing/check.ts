@@ -1,5 +1,6 @@
 import { maxBy } from 'es-toolkit/array';
 import type { Finding, WindowSummary } from '@/types/intelligence';
+import { swapsAWord } from '../../english/opposites';
 import { oneLine } from '../../text/toMarkup';
 import {
   isEnglish,
@@ -13,7 +14,7 @@ import {
   termsOf,
   wordsOf,
 } from './terms';
-import { COMMITMENT, NEGATIONS, OPPOSITES, UNDECIDED } from './vocabulary';
+import { NEGATIONS, UNDECIDED } from './vocabulary';
 import type { Line, Window } from './windows';
 
 /** An item may draw on this many lines either side of its own. */
@@ -65,15 +66,19 @@ function deniedTerms(text: string, language: string): string[] {
   );
 }
 
-function saysTheOpposite(text: string, line: HeardLine, near: HeardLine[], language: string) {
-  const wasSaid = (verb: RegExp) => near.some((heard) => verb.test(heard.text));
-  const isSwapped = (written: RegExp, said: RegExp) =>
-    written.test(text) && !wasSaid(written) && said.test(line.text) && !saysNo(line.words);
-  if (OPPOSITES.some(([one, other]) => isSwapped(one, other) || isSwapped(other, one))) return true;
+function saysTheOpposite(
+  { type, text }: Finding,
+  line: HeardLine,
+  near: HeardLine[],
+  language: string,
+) {
+  const around = near.map((heard) => heard.text).join(' ');
+  if (!saysNo(line.words) && swapsAWord(text, line.text, around)) return true;
   const words = wordsOf(text);
   if (words.some((word) => NEGATIONS.has(word))) return !near.some((heard) => saysNo(heard.words));
   if (saysNo(words)) return false;
-  const terms = termsIn(words, language);
+  // A task is often to get what is lacking, so only its verb must not have been denied.
+  const terms = new Set([...termsIn(words, language)].slice(0, type === 'action' ? 1 : undefined));
   const timesSaid = (term: string) =>
     line.words.filter((word) => termOf(word, language) === term).length;
   return deniedTerms(line.text, language).some((term) => terms.has(term) && timesSaid(term) === 1);
@@ -120,7 +125,7 @@ function checkFinding(finding: Finding, heard: HeardLine[], language: string): C
   if (!best || !segment) return [];
   const near = around(best.place);
   if (inventsFacts(text, near, heard, language)) return [];
-  if (saysTheOpposite(text, best.line, near, language)) return [];
+  if (saysTheOpposite(finding, best.line, near, language)) return [];
   const checked = { type: finding.type, text, startMs: segment.startMs };
   if (finding.type === 'decision' && leavesOpen(best.line, terms, language)) {
     return UNDECIDED.test(text) ? { ...checked, type: 'keyPoint' } : [];
@@ -130,11 +135,7 @@ function checkFinding(finding: Finding, heard: HeardLine[], language: string): C
   const stranger = termsOf(action.owner ? '' : (finding.owner ?? ''), language);
   const namesStranger =
     shareIn(stranger, terms) === 1 && shareIn(stranger, ...termSets(heard)) === 0;
-  if (namesStranger) return [];
-  // Small models turn an idea into a task that nobody took on.
-  const isTakenOn =
-    !isEnglish(language) || around(best.place, 1).some((line) => COMMITMENT.test(line.text));
-  return isTakenOn ? action : { ...checked, type: 'keyPoint' };
+  return namesStranger ? [] : action;
 }
 
 /** Keeps what the window's own words support, and gives each item the moment when it was said. */

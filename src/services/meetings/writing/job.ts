@@ -33,7 +33,7 @@ export function createWritingJob({ device, notes }: Core, meetings: MeetingFiles
   let latest: { body: string; lines: Talk['lines'] } | null = null;
   function talkOf(note: Note): Talk {
     const { transcript, language } = meetings.read(note);
-    const lines = latest?.body === note.body ? latest.lines : toLines(transcript);
+    const lines = latest?.body === note.body ? latest.lines : toLines(transcript, language);
     latest = { body: note.body, lines };
     return { transcript, language, lines };
   }

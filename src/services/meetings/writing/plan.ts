@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { clamp, sumBy } from 'es-toolkit/math';
 import type { Meeting, Moment } from '@/types/meeting';
 import { SUMMARIES_ROOM, summaryTokens } from '@/types/modelRoom';
 import { elapsed } from '../../text/times';
@@ -7,12 +7,17 @@ import type { CheckedWindow } from './check';
 import type { WrittenNotes } from './keepEdits';
 import { mergeFindings } from './merge';
 import { fillGroups, hasSubstance, planWindows, type Line, type Window } from './windows';
-import type { Worksheet } from './worksheet';
+import type { Remark, Worksheet } from './worksheet';
 
 /** Early summaries are condensed in groups this large when they no longer all fit one call. */
 const GROUP_ROOM = SUMMARIES_ROOM / 3;
 /** Kept free during the meeting for its last windows, so that Stop needs no further group. */
 const SPARE_ROOM = SUMMARIES_ROOM / 4;
+
+/** A meeting wraps up in this share of its lines. */
+const CLOSE = { share: 0.15, leastLines: 20, mostLines: 120 };
+/** With these before it, the model can tell what a remark's "it" is. */
+const LEAD_UP_LINES = 3;
 
 const GAP_CAUSES = {
   refused: 'the phone’s model declined this part',
@@ -23,6 +28,14 @@ const GAP_CAUSES = {
 /** One call to the model. `key` is where its reply goes on the worksheet. */
 export type Call =
   | { kind: 'summarize'; key: string; window: Window; cuts: string[]; part: number; parts: number }
+  | {
+      kind: 'restate';
+      key: string;
+      window: Window;
+      type: Remark['type'];
+      part: number;
+      parts: number;
+    }
   | { kind: 'condense'; key: string; parts: CheckedWindow[] };
 
 export type Talk = Pick<Meeting, 'transcript' | 'language'> & { lines: Line[] };
@@ -32,29 +45,53 @@ const keyOf = (language: string, texts: string[]) => {
   return `${asked.length}.${fingerprint(asked)}`;
 };
 
+const keyOfLines = (asked: string, lines: Line[]) =>
+  keyOf(
+    asked,
+    lines.map(({ id, speaker, text }) => `${id} ${speaker} ${text}`),
+  );
+
 const sizeOf = ({ summary }: CheckedWindow) => summaryTokens(summary);
 
-/** The first window that the model has not seen, or else what it made of them all. */
+function closeOf(lines: Line[]): Set<string> {
+  const count = clamp(Math.round(lines.length * CLOSE.share), CLOSE.leastLines, CLOSE.mostLines);
+  return new Set(lines.slice(-count).map(({ id }) => id));
+}
+
+function leadUpTo({ id }: Remark, window: Window): Window {
+  const end = window.findIndex((line) => line.id === id) + 1;
+  return window.slice(Math.max(0, end - 1 - LEAD_UP_LINES), end);
+}
+
+/** The first window or remark that the model has not seen, or else what it made of them all. */
 function readWindows({ lines, language }: Talk, sheet: Worksheet, isWhole: boolean) {
   const windows = planWindows(lines, sheet.cuts);
   const cuts = windows.flatMap(([first]) => first?.id ?? []);
+  const close = closeOf(isWhole ? lines : []);
   const read: CheckedWindow[] = [];
   const missed: { startMs: number; endMs: number; cause: string; place: number }[] = [];
   for (const [place, window] of (isWhole ? windows : windows.slice(0, -1)).entries()) {
-    const key = keyOf(
-      language,
-      window.map(({ id, speaker, text }) => `${id} ${speaker} ${text}`),
-    );
+    const key = keyOfLines(language, window);
+    const progress = { part: place + 1, parts: windows.length };
     const reply = sheet.replies[key];
-    if (typeof reply === 'object') read.push(reply);
-    else if (reply) {
+    if (typeof reply === 'object') {
+      const findings = [...reply.findings];
+      for (const remark of reply.overlooked ?? []) {
+        if (remark.isOnlyAtClose && !close.has(remark.id)) continue;
+        const call = { ...progress, type: remark.type, window: leadUpTo(remark, window) };
+        const remarkKey = keyOfLines(remark.type, call.window);
+        const restated = sheet.replies[remarkKey];
+        if (!restated) return { ...call, kind: 'restate', key: remarkKey } satisfies Call;
+        if (typeof restated === 'object') findings.push(...restated.findings);
+      }
+      read.push({ ...reply, findings });
+    } else if (reply) {
       const adjoining = missed.at(-1)?.place === place - 1 ? missed.pop() : undefined;
       const startMs = (adjoining ?? window[0]?.segments[0])?.startMs ?? 0;
       const endMs = window.at(-1)?.segments.at(-1)?.endMs ?? startMs;
       missed.push({ startMs, endMs, cause: GAP_CAUSES[reply], place });
     } else if (hasSubstance(window, language)) {
-      const parts = windows.length;
-      return { kind: 'summarize', key, window, cuts, part: place + 1, parts } satisfies Call;
+      return { ...progress, kind: 'summarize', key, window, cuts } satisfies Call;
     }
   }
   const gaps: Moment[] = missed.map(({ startMs, endMs, cause }) => ({

@@ -8,6 +8,13 @@ export const FILLERS = setOf(`bit get go going gonna got kind know let like mayb
 
 export const HESITATIONS = setOf('ah eh er erm hm hmm huh mhm mm oh uh um');
 
+/** Sounds that only take up the model's room. "Mm" after a word may be millimetres. */
+export const MURMURS =
+  /(?<![\w'’-])(?:[Uu]h-huh|[Mm]m-hmm|[Uu][hm]|[Ee]rm|[Hh]mm?|Mm|(?<!\w )mm)(?![\w'’-])[,.?]? ?/g;
+
+/** A whole remark that only agrees. */
+export const ASSENT = /^(?:(?:yeah|yep|yes|ok|okay|'kay|right|alright|sure|oh)\b[,.! ]*)+$/i;
+
 /** What people say while they check the microphone, arrive and leave. */
 export const SMALL_TALK = setOf(`afternoon alright blah bye check checking cheers everybody everyone
   evening fine good goodbye great hear hello hey hi kay later mic microphone morning ok okay
@@ -24,19 +31,9 @@ export const NEGATIONS = setOf(`not no never nicht kein keine keinen pas non nao
 export const REJECTING =
   /^(?:without|against|instead|rather|avoid|reject|drop|skip|scrap|cancel|exclud|omit|abandon|stop|remov|eliminat|unchanged|unnecessary|forget|ditch|rid$|none|nothing|neither)/;
 
-/** How a task is taken on or handed out. */
-export const COMMITMENT =
-  /['’]ll\b|\b(?:will|shall|must|should|gonna|(?:going|needs?|ha(?:s|ve)|got|supposed|remember|forget|agreed|promised?) to|(?:can|could|would) (?:you|someone)|I can|let(?: me|['’]s)|please|make sure|action|task|homework|assign\w*|responsible|tomorrow|next (?:week|time)|(?:by|before|for) \w+day)\b/i;
-
 /** How people say that a matter is still open. */
 export const UNDECIDED =
   /(?:n['’]t|\bnot|\bnever|\bnothing|\bnobody|\bcannot)(?: (?:yet|really|quite|even|is|was|has|been))* (?:decided?|agreed?|settled?|chosen|made (?:a|any|the) decision)\b|\b(?:(?:needs?|ha(?:ve|s)|yet|still) to (?:be )?|(?:will|ll) )(?:decided?|agreed?|settled?)\b|\bno (?:final )?(?:decision|agreement)\b|\bundecided\b/i;
-
-export const OPPOSITES = [
-  [/\b(?:rais|increas|ris[ei])/i, /\b(?:lower|decreas|reduc|cut)/i],
-  [/\b(?:buy|bought)/i, /\b(?:sell|sold)/i],
-  [/\b(?:accept|approv)/i, /\b(?:reject|declin)/i],
-] as const;
 
 /** Words that take back what was decided before. "Actually" counts only as a sentence's opening. */
 export const CHANGE_OF_MIND =

@@ -4,8 +4,8 @@ import type { TranscriptSegment } from '@/types/meeting';
 import { lineTokens, WINDOW_ROOM } from '@/types/modelRoom';
 import { cutAtBreaks } from '../../text/cut';
 import { clip } from '../../text/plainText';
-import { isNumber, termsIn, wordsOf } from './terms';
-import { SMALL_TALK } from './vocabulary';
+import { isEnglish, isNumber, termsIn, wordsOf } from './terms';
+import { ASSENT, MURMURS, SMALL_TALK } from './vocabulary';
 
 /** A window is cut short of the room, so that a phrase recognised late still fits in it. */
 const WINDOW_FILL = 0.9 * WINDOW_ROOM;
@@ -32,18 +32,21 @@ function continues(line: Line, { speaker, text, startMs }: TranscriptSegment): b
     last?.speaker === speaker &&
     startMs - last.endMs <= LONGEST_PAUSE_IN_A_SENTENCE_MS &&
     line.text.length + text.length <= LONGEST_JOINED_LINE &&
-    !SENTENCE_END.test(last.text)
+    (!SENTENCE_END.test(last.text) || ASSENT.test(text))
   );
 }
 
-export function toLines(transcript: TranscriptSegment[]): Line[] {
+export function toLines(transcript: TranscriptSegment[], language: string): Line[] {
   const lines: Line[] = [];
   const linesAt = new Map<number, number>();
   for (const whole of transcript) {
     for (const { start, end } of cutAtBreaks(whole.text, LONGEST_LINE / 2, LONGEST_LINE)) {
-      const text = whole.text.slice(start, end).trim();
+      const said = whole.text.slice(start, end);
+      const text = (isEnglish(language) ? said.replace(MURMURS, '') : said).trim();
       const segment = { ...whole, text };
       const last = lines.at(-1);
+      const isEcho = ASSENT.test(text) && ASSENT.test(last?.segments.at(-1)?.text ?? '');
+      if (!text || isEcho) continue;
       if (last && continues(last, segment)) {
         last.text += ` ${text}`;
         last.segments.push(segment);

@@ -9,6 +9,15 @@ export const MISSES = ['refused', 'garbled', 'tooLong'] as const;
 
 export type Miss = (typeof MISSES)[number];
 
+/** A line that the model is asked about by itself. */
+const remarkSchema = z.object({
+  id: z.string(),
+  type: z.enum(['decision', 'action']),
+  isOnlyAtClose: z.boolean(),
+});
+
+export type Remark = z.infer<typeof remarkSchema>;
+
 const replySchema = z.object({
   title: z.string(),
   summary: z.string(),
@@ -21,6 +30,7 @@ const replySchema = z.object({
       due: z.string().optional(),
     }),
   ),
+  overlooked: z.array(remarkSchema).optional(),
 });
 
 const worksheetSchema = z.object({
