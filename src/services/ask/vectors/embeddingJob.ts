@@ -1,3 +1,4 @@
+import { without } from 'es-toolkit/array';
 import type { Embedding, Intelligence, ModelResult } from '@/types/intelligence';
 import type { Note } from '@/types/note';
 import type { JobKind, JobOutcome } from '@/types/queue';
@@ -31,7 +32,8 @@ async function embedPassage(
   if (!whole.ok) return whole;
   const { model, vector } = whole.value;
   const vectors = [vector];
-  for (const thought of thoughtsIn(markdown.split('\n').map(plainText).join('\n'))) {
+  const lines = markdown.split('\n').map(plainText);
+  for (const thought of thoughtsIn(without(lines, title).join('\n'))) {
     const embedded = await intelligence.embed(thought);
     if (!embedded.ok && embedded.reason === 'busy') return embedded;
     if (embedded.ok && embedded.value.model === model) vectors.push(embedded.value.vector);
