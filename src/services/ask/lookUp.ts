@@ -7,15 +7,13 @@ import { readNotes, type Found } from './excerpts';
 import { gather, overviewOf, readSection, type Overview } from './overview';
 import { propertyLines } from './passages';
 import type { Question } from './question';
-import { retrieve, TOP_NOTES } from './retrieval';
+import { retrieve, STRAY_COVERAGE, TOP_NOTES } from './retrieval';
 import { RIVAL_SHARE } from './retrieval/order';
 import { isGiven } from './retrieval/scope';
 import { understand } from './understand';
 import type { Vectors } from './vectors';
 
 export const CLOSE_NOTES = 3;
-/** Less than this is a stray word, and not worth showing as close. */
-const CLOSE_COVERAGE = 0.15;
 /** As much of a chosen note as could fit the model's room. */
 const FROM_THE_TOP = { start: 0, end: 9000 };
 const NAMED_BY_TITLE = 0.99;
@@ -67,7 +65,7 @@ export function createLookUp({ index, device }: Core, vectors: Vectors) {
     const given = scope && isGiven(scope) ? scope.keys : [];
     const relevant = hits.filter(({ isRelevant }) => isRelevant);
     if (given.length === 0 && relevant.length === 0) {
-      const byWords = hits.filter(({ coverage }) => coverage >= CLOSE_COVERAGE);
+      const byWords = hits.filter(({ coverage }) => coverage >= STRAY_COVERAGE);
       const byMeaning = nearMisses.map((passage) => ({ key: passage.key, passages: [passage] }));
       const close = uniqBy([...byWords, ...byMeaning], ({ key }) => key);
       return { ...nothing, close: await readNotes(index, close.slice(0, CLOSE_NOTES)) };

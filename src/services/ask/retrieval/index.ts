@@ -13,6 +13,8 @@ import { createScorer } from './scoring';
 export const TOP_NOTES = 8;
 /** Some note must meet this share of the question's need, or nothing is saved about it. */
 const ENOUGH_COVERAGE = 0.42;
+/** Less than this is a stray word. */
+export const STRAY_COVERAGE = 0.15;
 /** Against the keyword score. A note found by meaning alone gets more as the best such score falls. */
 const MEANING_WEIGHTS = { always: 1.5, whenWordsFail: 2 };
 
@@ -52,8 +54,8 @@ export async function retrieve(
   const { always, whenWordsFail } = MEANING_WEIGHTS;
 
   const hits = notes.flatMap(({ passages: scored, coverage, titleCoverage }): Hit | [] => {
-    const hasWords = coverage >= ENOUGH_COVERAGE;
-    const isByMeaning = !hasWords && scored.some(({ id }) => meaningOf?.(id).isStrong);
+    const isStrong = scored.some(({ id }) => meaningOf?.(id).isStrong);
+    const isByMeaning = isStrong && coverage < STRAY_COVERAGE;
     const weight = always + (isByMeaning ? whenWordsFail * Math.max(0, 1 - topScore) : 0);
     const passages = scored
       .map((passage) => ({ ...passage, likeness: meaningOf?.(passage.id).likeness ?? 0 }))
@@ -71,7 +73,7 @@ export async function retrieve(
       titleCoverage,
       passages,
       sentenceCoverage: most('sentenceCoverage'),
-      isRelevant: hasWords || isByMeaning,
+      isRelevant: coverage >= ENOUGH_COVERAGE || isStrong,
     };
   });
   return {

@@ -106,7 +106,7 @@ export function weighMeaning(
   const witnesses = byKeywords.slice(0, WITNESSES).flatMap((id) => byPassage.get(id) ?? []);
   const agreement =
     luckiest === Infinity ? 0 : (mean(witnesses) - usual) / Math.max(spread, LEAST_SPREAD);
-  const trust = clamp(insight - 1, 0, 1) * clamp(agreement, 0, 1) || 0;
+  const trust = clamp(insight - 1, 0, 1) * clamp(agreement - 1, 0, 1) || 0;
 
   return (id: number) => {
     const isStrong = matches.some((match) => match.id === id && match.isStrong);
