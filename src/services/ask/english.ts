@@ -89,8 +89,13 @@ export const DENIES = /\b(?:no|not|never)\b|n['’]t\b/i;
 /** Words that count from the day on which they were written. */
 export const RELATIVE_TIME =
   /\b(?:(?<!\bthe )(?:last|next|this) (?:week|weekend|month|year|\w{3,6}day|spring|summer|autumn|winter)|(?:day|week|month|year)s? ago)\b/i;
-/** What "not" may be another way to say. */
+/** The word after a "not". What did not happen until May did happen. */
+export const DENIED = /(?<=(?:\bnot|\bnever|n['’]t) )\w+\b(?!.* until )/gi;
+/** Other ways to say "not". */
+export const REFUSES =
+  /\b(?:nor|none|nothing|nobody|cannot|without|lack|avoid|hate|dislike|stop|quit|cancel|refus|ban|forbid|instead)/i;
+/** What a "not" may rest on. */
 export const LACKS = new RegExp(
-  `${DENIES.source}|\\b(?:nor|none|nothing|nobody|cannot|without|lack|avoid|allerg|hate|dislike|stop|quit|cancel|refus|ban|forbid|instead|away|closed|free|un[a-z]{4})`,
+  `${DENIES.source}|${REFUSES.source}|\\b(?:allerg|away|closed|free|un[a-z]{4})`,
   'i',
 );

@@ -121,5 +121,6 @@ export function isStitched(stems: Stems, cited: ModelPassage[]): boolean {
   const [ofQuestion] = places;
   const ofAnswer = places.find(({ answer }) => answer >= mostAnswer * HOLDS_THE_ANSWER);
   if (!ofQuestion?.asked || !ofAnswer) return false;
-  return ofQuestion.answer < 2 && ofAnswer.asked <= ofQuestion.asked / 2;
+  const isWhole = ofQuestion.answer >= Math.min(2, mostAnswer / 2);
+  return !isWhole && ofAnswer.asked <= ofQuestion.asked / 2;
 }

@@ -3,7 +3,15 @@ import { swapsAWord } from '../../english/opposites';
 import { STOP_WORDS } from '../../english/wordLists';
 import { stemOf } from '../../english/words';
 import { foldedWords, foldText } from '../../text/fold';
-import { ASKS_FOR_MORE, ASKS_FOR_ONE, ASKS_WHETHER, DENIES, LACKS } from '../english';
+import {
+  ASKS_FOR_MORE,
+  ASKS_FOR_ONE,
+  ASKS_WHETHER,
+  DENIED,
+  DENIES,
+  LACKS,
+  REFUSES,
+} from '../english';
 import { withoutKnownDates } from './dates';
 import {
   closestTo,
@@ -55,7 +63,10 @@ async function inventionIn(claim: string, evidence: string): Promise<string | un
 /** "The gym closes at 7", from "The gym opens at 7". */
 function isReversed(claim: string, { sentence, around }: ReturnType<typeof closestTo>): boolean {
   if (DENIES.test(claim)) return !LACKS.test(around);
-  return !DENIES.test(sentence) && swapsAWord(claim, sentence, around);
+  if (!DENIES.test(sentence)) return swapsAWord(claim, sentence, around);
+  const [claimed, affirmed] = [stemsIn(claim), stemsIn(around.replace(DENIED, ' '))];
+  const denied = [...stemsIn(sentence.match(DENIED)?.join(' ') ?? '')];
+  return !REFUSES.test(claim) && denied.some((stem) => claimed.has(stem) && !affirmed.has(stem));
 }
 
 /**
@@ -91,9 +102,9 @@ export async function faultOf(
   if (!addsFigure && !isGrounded(stems, source)) return 'ungrounded';
   if (asksWhether) return null;
   if (!addsFigure && stems.added.length === 0 && ASKS_FOR_MORE.test(question)) return 'empty';
+  const closest = closestTo(stems, cited);
   const assumed = await assumptionIn(rest, question, cited, passages);
   if (assumed) return `assumed: ${assumed}`;
-  const closest = closestTo(stems, cited);
   if (isReversed(text, closest)) return 'reversed';
   return !OPENS_WITH_PRONOUN.test(closest.sentence) && isStitched(stems, cited) ? 'stitched' : null;
 }
