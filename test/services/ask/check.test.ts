@@ -172,3 +172,9 @@ test('what one note says of Tom is not pinned on the Ana of another', async () =
   const claim = { text: 'Ana moved to Porto.', passages: [0] };
   expect(await faultOf(claim, given, 'Where did Ana move?')).toBe('assumed: Ana');
 });
+
+test('an outdated note with more of the question’s words is not the source', async () => {
+  const given = passages('The side gate entry code is 7781', 'Gate is 9000 now');
+  const claim = { text: 'The side gate entry code is 9000.', passages: [1] };
+  expect(await checkClaims([claim], given, 'what is the side gate entry code')).toEqual([claim]);
+});

@@ -119,3 +119,9 @@ test('a note just under the floor is shown as close, and is never a source', asy
     close: [{ quote: { text: 'Lent Tom 50 euros' } }],
   });
 });
+
+test('what a note does not show is not embedded', async () => {
+  const links = '[plans]: work/plans.md "Garden plans"\n[tools]: work/tools.md "Garden tools"';
+  const { embedder } = await withEmbedder([`Index\nSee [[plans]]\n\n${links}`]);
+  expect(embedder.texts.filter((text) => text.includes('plans'))).toEqual(['Index See plans']);
+});

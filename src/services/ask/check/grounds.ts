@@ -74,15 +74,16 @@ function stretchesOf({ title, text }: ModelPassage, { added, repeated }: Stems):
  */
 export function sourcesOf(claim: Claim, passages: ModelPassage[], question: string): number[] {
   const stems = stemsOfClaim(claim.text, question);
-  const ranked = passages
-    .map((passage, place) => {
-      const stretches = stretchesOf(passage, stems);
-      const held = new Set(stretches.flatMap((stretch) => [...stretch]));
-      const isCited = claim.passages.includes(place);
-      const together = Math.max(...stretches.map((stretch) => fitOf(stems, stretch)));
-      return { place, held, isCited, fit: together + fitOf(stems, held) + Number(isCited) / 2 };
-    })
-    .sort((a, b) => b.fit - a.fit);
+  const weighed = passages.map((passage, place) => {
+    const stretches = stretchesOf(passage, stems);
+    const held = new Set(stretches.flatMap((stretch) => [...stretch]));
+    const isCited = claim.passages.includes(place);
+    const together = Math.max(...stretches.map((stretch) => fitOf(stems, stretch)));
+    const isQuoted = isCited && passage.text.includes(claim.text);
+    const answers = countIn(stems.added, held) > 0;
+    return { place, held, isCited, isQuoted, answers, fit: together + fitOf(stems, held) };
+  });
+  const ranked = orderBy(weighed, ['isQuoted', 'answers', 'fit', 'isCited'], ['desc']);
   const sources: number[] = [];
   let missing = stems.added;
   for (const { place, held, isCited } of ranked) {

@@ -1,4 +1,3 @@
-import { without } from 'es-toolkit/array';
 import type { Embedding, Intelligence, ModelResult } from '@/types/intelligence';
 import type { Note } from '@/types/note';
 import type { JobKind, JobOutcome } from '@/types/queue';
@@ -7,7 +6,7 @@ import type { SqlValue } from '@/types/storage';
 import type { Core } from '../../core';
 import { hashOf } from '../../names/pieces';
 import { plainText } from '../../text/plainText';
-import { passagesOf, type Passage } from '../passages';
+import { LINK_DEFINITION, passagesOf, type Passage } from '../passages';
 import { endToEnd, toBytes, toSketch } from './encoding';
 import { thoughtsIn } from './thoughts';
 
@@ -27,13 +26,14 @@ async function embedPassage(
   { title }: Note,
   { markdown }: Passage,
 ): Promise<ModelResult<{ model: string; vectors: Embedding['vector'][] }>> {
-  const text = plainText(markdown);
+  const lines = markdown.split('\n').filter((line) => !LINK_DEFINITION.test(line));
+  const text = plainText(lines.join('\n'));
   const whole = await intelligence.embed(text.startsWith(title) ? text : `${title}\n${text}`);
   if (!whole.ok) return whole;
   const { model, vector } = whole.value;
   const vectors = [vector];
-  const lines = markdown.split('\n').map(plainText);
-  for (const thought of thoughtsIn(without(lines, title).join('\n'))) {
+  const untitled = lines.filter((line) => plainText(line) !== title);
+  for (const thought of thoughtsIn(untitled.join('\n'))) {
     const embedded = await intelligence.embed(thought);
     if (!embedded.ok && embedded.reason === 'busy') return embedded;
     if (embedded.ok && embedded.value.model === model) vectors.push(embedded.value.vector);

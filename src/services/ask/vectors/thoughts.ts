@@ -1,4 +1,5 @@
 import { contentStems } from '../../english/words';
+import { plainText } from '../../text/plainText';
 
 const LEAST_STEMS = 3;
 
@@ -9,6 +10,6 @@ const LEAST_STEMS = 3;
 export function thoughtsIn(passage: string): string[] {
   const lines = passage.trim().split('\n');
   if (lines.length === 1) return [];
-  const thoughts = lines.filter((line) => contentStems(line).size >= LEAST_STEMS);
+  const thoughts = lines.map(plainText).filter((line) => contentStems(line).size >= LEAST_STEMS);
   return thoughts.length > 1 ? thoughts : [];
 }
