@@ -6,7 +6,10 @@ const A_DAY = `(?:to(?:day|night|morrow)|(?:this|next) (?:week|month|morning|aft
 /** Loose ways to say a time, and the plain one that the rules know. */
 const IDIOMS: [RegExp, string][] = [
   // In "leave early tomorrow", "early" is the task's.
-  [phrase`(?:^early|\b(?:(?<!(?:day|week|month|year)s? )later(?: on)?|sometime|first thing)) (?=${A_DAY})`, ''],
+  [
+    phrase`(?:^early|\b(?:(?<!(?:day|week|month|year)s? )later(?: on)?|sometime|first thing)) (?=${A_DAY})`,
+    '',
+  ],
   [phrase`\bthis coming (?=${FULL_WEEKDAY}|weekend)`, 'this '],
   [phrase`\bthe week after next\b`, 'in 2 weeks'],
   [phrase`\b(in \S+ (?:day|week|fortnight|month|year)s?)(?:['’]s?)? time\b`, '$1'],
