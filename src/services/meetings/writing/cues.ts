@@ -86,8 +86,8 @@ function holds(said: string, cue: RegExp): boolean {
 
 export const CUES: Record<'decision' | 'action', (said: string) => Cue> = {
   decision(said) {
-    if (holds(said, SETTLES) && !UNDECIDED.test(said) && !/\?\s*$/.test(said)) return 'firm';
-    return holds(said, SETTLES) || holds(said, MAY_SETTLE) ? 'possible' : null;
+    if (!holds(said, SETTLES)) return holds(said, MAY_SETTLE) ? 'possible' : null;
+    return UNDECIDED.test(said) || /\?\s*$/.test(said) ? 'possible' : 'firm';
   },
   action(said) {
     if (holds(said, TAKES_ON)) return 'firm';
