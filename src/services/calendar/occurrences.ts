@@ -10,7 +10,7 @@ import type { Occurrence, Reminder } from '@/types/calendar';
 
 export const DEFAULT_HOUR = 9;
 
-const STEPS = {
+export const STEPS = {
   daily: { add: addDays, between: differenceInCalendarDays },
   weekly: { add: addWeeks, between: differenceInCalendarWeeks },
   monthly: { add: addMonths, between: differenceInCalendarMonths },

@@ -237,3 +237,13 @@ it('gives a real moment or nothing for any jumble of date words', () => {
     { seed: 1, numRuns: 1500 },
   );
 });
+
+it.each([
+  ['every day at 2:30 am', '27-03-29 02:30'],
+  ['every Sunday at 2:30 am', '27-04-04 02:30'],
+  ['every day at 3:30 am', '27-03-28 03:30'],
+  ['every day at midnight', '27-03-28 00:00'],
+  ['tomorrow at 2:30 am', '27-03-28 03:30'],
+])('on the eve of the clocks going forward, “%s” starts at %s', (text, expected) => {
+  expect(shown(findWhen(text, local('2027-03-27T10:00'), 'en-GB').dueAt)).toBe(expected);
+});

@@ -5,7 +5,7 @@ import type { Repeat } from '@/types/calendar';
 import { DAY, FULL_WEEKDAY, MONTH, WEEKDAY } from '../../english/dateWords';
 import { phrase } from '../../english/phrase';
 import { openUtterance, TAKEN, type Rule } from '../../english/utterance';
-import { DEFAULT_HOUR } from '../occurrences';
+import { DEFAULT_HOUR, STEPS } from '../occurrences';
 import { DAY_PART, DAY_PARTS, likelyHours, NO_NOUN, takeClock, type DayPart } from './clockTimes';
 import { takeDays } from './days';
 import { inPlainWords } from './idioms';
@@ -61,6 +61,14 @@ const PART_RULES: Rule<{ part: DayPart; isToday: boolean }>[] = [
 
 const timeOn = (day: Date, hour: number, minute = 0) => new Date(day).setHours(hour, minute, 0, 0);
 
+/** A repeat keeps the hour of its first day, so it cannot start on the night that skips that hour. */
+function firstTime(day: Date, repeat: Repeat, hour: number, minute?: number): number {
+  const time = timeOn(day, hour, minute);
+  const isSkipped =
+    new Date(time).getHours() !== new Date(Date.UTC(2000, 0, 1, hour, minute ?? 0)).getUTCHours();
+  return isSkipped && repeat !== 'none' ? timeOn(STEPS[repeat].add(day, 1), hour, minute) : time;
+}
+
 /** The next moment that some English words name, in the phone's time zone. `task` may settle a bare hour. */
 export function findWhen(text: string, now: number, language: string, task = ''): When | null {
   const utterance = openUtterance(inPlainWords(text));
@@ -95,7 +103,9 @@ export function findWhen(text: string, now: number, language: string, task = '')
   // "At 8", said at ten in the morning, is this evening. "Every day at 8" and "Friday at 8" are not.
   const mayBeEvening = repeat === 'none' && (!named || named.length === 1);
   const times = days.flatMap((day) =>
-    hours.slice(0, mayBeEvening ? 2 : 1).map((hour) => timeOn(day, hour, clock?.minute) - notice),
+    hours
+      .slice(0, mayBeEvening ? 2 : 1)
+      .map((hour) => firstTime(day, repeat, hour, clock?.minute) - notice),
   );
   const next = times.find((time) => time > now);
   // "Tonight" or today's date, said after its usual hour, is the next full hour.
