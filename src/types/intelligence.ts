@@ -38,6 +38,16 @@ export interface Claim {
   passages: number[];
 }
 
+/** An answer whose source lacks some of the question's words. */
+export interface Doubt {
+  question: string;
+  answer: string;
+  evidence: ModelPassage[];
+  lacking: string[];
+}
+
+export type Likeness = 'same' | 'unsure' | 'different';
+
 export interface TranscriptLine {
   /** Empty when nobody was named. */
   speaker: string;
@@ -76,6 +86,8 @@ export interface Intelligence {
     passages: ModelPassage[],
     context: AnswerContext,
   ): Promise<ModelResult<Claim[]>>;
+  /** Whether the evidence is about what was asked, though it is put in other words. */
+  compare(doubt: Doubt, now: number): Promise<ModelResult<Likeness>>;
   summarize(transcript: TranscriptLine[], language: string): Promise<ModelResult<WindowSummary>>;
   /** Puts the decision or task in the last of a few English lines into a few words. Unchecked. */
   restate(lines: TranscriptLine[], type: 'decision' | 'action'): Promise<ModelResult<Finding[]>>;

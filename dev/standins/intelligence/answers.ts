@@ -1,5 +1,5 @@
 import { orderBy } from 'es-toolkit/array';
-import type { Claim, ModelPassage } from '@/types/intelligence';
+import type { Claim, Doubt, Likeness, ModelPassage } from '@/types/intelligence';
 import { sentencesOf, stemsOf } from './words';
 
 /** The sentence closest to the question, from a passage that has at least half of its words. */
@@ -25,3 +25,7 @@ export function pickAnswer(question: string, passages: ModelPassage[]): Claim[] 
     .slice(0, 1)
     .map(({ claim }) => claim);
 }
+
+/** It knows no synonyms, so it goes by how much of the question is lacking. */
+export const likenessOf = ({ question, lacking }: Doubt): Likeness =>
+  stemsOf(lacking.join(' ')).size > stemsOf(question).size / 2 ? 'different' : 'same';

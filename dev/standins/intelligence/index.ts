@@ -5,7 +5,7 @@ import { succeed } from '@/types/result';
 import { modelFailure, type ModelFault } from '../../../modules/intelligence/src/failures';
 import { findNames } from '../../../modules/intelligence/src/names';
 import type { BaseStandIns } from '../base';
-import { pickAnswer } from './answers';
+import { likenessOf, pickAnswer } from './answers';
 import { pickOpening, pickSummary } from './summaries';
 import { hashedVector } from './vectors';
 import { sentencesOf } from './words';
@@ -41,6 +41,7 @@ export function createIntelligence({ keep }: BaseStandIns) {
         const inContext = previous ? pickAnswer(`${previous.question} ${question}`, passages) : [];
         return [...pickAnswer(question, passages), ...inContext].slice(0, 1);
       }),
+    compare: (doubt) => reply(sumBy(doubt.evidence, room.passageTokens), () => likenessOf(doubt)),
     summarize: (lines) =>
       reply(around(room.WINDOW_ROOM) + sumBy(lines, room.lineTokens), () => pickSummary(lines)),
     restate: (lines, type) =>

@@ -88,7 +88,7 @@ export const ASKS_WHETHER =
 export const DENIES = /\b(?:no|not|never)\b|n['’]t\b/i;
 /** Words that count from the day on which they were written. */
 export const RELATIVE_TIME =
-  /\b(?:(?<!\bthe )(?:last|next|this) (?:week|weekend|month|year|\w{3,6}day|spring|summer|autumn|winter)|(?:day|week|month|year)s? ago)\b/i;
+  /\b(?:(?<!\bthe )(?:last|next|this) (?:week|weekend|month|year|\w{3,6}day|spring|summer|autumn|winter)|(?:a few |a couple of |\w+ )(?:day|week|month|year)s? ago)\b/i;
 /** The word after a "not". What did not happen until May did happen. */
 export const DENIED = /(?<=(?:\bnot|\bnever|n['’]t) )\w+\b(?!.* until )/gi;
 /** Other ways to say "not". */

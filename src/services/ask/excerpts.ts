@@ -10,7 +10,7 @@ import { sentencesIn, SPEAKER, type Sentence } from './sentences';
 /** The characters on each side of a leading passage: a reply often follows the line that matched. */
 const SURROUNDINGS = 240;
 const LONGEST_TURN = 4000;
-const LEADING_NOTES = 2;
+export const LEADING_NOTES = 2;
 const PASSAGES_A_NOTE = 6;
 
 /** A note that retrieval found, and its passages, best first. */

@@ -1,26 +1,16 @@
-import { format } from 'date-fns/format';
-import { isSameDay } from 'date-fns/isSameDay';
 import type { Answer, SayOptions, Source } from '@/types/assistant';
 import type { Device } from '@/types/device';
 import type { Claim, ModelFailure } from '@/types/intelligence';
 import { PASSAGES_ROOM } from '@/types/modelRoom';
 import { succeed, type Success } from '@/types/result';
 import { checkClaims } from './check';
-import { RELATIVE_TIME } from './english';
+import { settleDoubts } from './check/doubts';
+import { dated } from './dating';
 import { packExcerpts, toModelPassage, type Excerpt } from './excerpts';
 import type { Findings } from './lookUp';
 import { supportFor } from './quotes';
 
 type Cited = Pick<Answer, 'statements' | 'sources'>;
-
-/** A model repeats an old note's "next month" as if it had been written today. */
-function dated(text: string, cited: Excerpt[], now: number): string {
-  const words = RELATIVE_TIME.exec(text)?.[0].toLowerCase();
-  const origin =
-    words && cited.find((excerpt) => toModelPassage(excerpt).text.toLowerCase().includes(words));
-  if (!origin || isSameDay(origin.note.createdAt, now)) return text;
-  return text.replace(/[.!]?$/, ` (as of ${format(origin.note.createdAt, 'd MMMM yyyy')})$&`);
-}
 
 function cite(claims: Claim[], excerpts: Excerpt[], question: string, now: number): Cited {
   const sources: Source[] = [];
@@ -68,8 +58,11 @@ export async function askModel(
     );
     if (replied.ok) {
       const asked = thread.join('\n');
-      const claims = await checkClaims(replied.value, passages, asked);
-      return succeed(cite(claims, excerpts, asked, context.now));
+      const sound = await checkClaims(replied.value, passages, asked);
+      const settled = await settleDoubts(signal?.aborted ? [] : sound, passages, asked, (doubt) =>
+        intelligence.compare(doubt, context.now),
+      );
+      return settled.ok ? succeed(cite(settled.value, excerpts, asked, context.now)) : settled;
     }
     if (replied.reason !== 'tooLong' || room <= PASSAGES_ROOM / 4 || signal?.aborted)
       return replied;

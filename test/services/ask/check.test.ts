@@ -32,6 +32,8 @@ test.each([
   ['serviced the boiler', 'The boiler was serviced on 3 March 2027.'],
   ['moved here last year', 'You moved here in 2026.'],
   ['the key is with zoë', 'Zoe’s got the key.'],
+  ['the parcel is in the USA', 'It is in the United States.'],
+  ['Ana lives in New York', 'Ana lives in NYC.'],
   ['wifi is otter', 'The Wi-Fi is otter.'],
   ['existing accounts keep the old price', 'Current customers keep the old price.'],
   ['the key is with Tom', 'According to your note, Tom is the one with the key.'],
@@ -131,6 +133,29 @@ test.each([
   ],
   [null, 'Sam did not return until May.', 'when did Sam return', 'Sam returned in May.'],
   [null, 'Don’t forget the key is with Tom', 'where is the key', 'The key is with Tom.'],
+  ['reversed', 'Mum wants a scarf.', 'what does Dad want', 'Dad wants a scarf.'],
+  ['reversed', 'The cellar is locked.', 'which room is unlocked', 'The cellar is unlocked.'],
+  [
+    'reversed',
+    'Bus from Faro to Porto at 9',
+    'when is the bus',
+    'The bus from Porto to Faro is at 9.',
+  ],
+  [null, 'Bus from Faro to Porto at 9', 'when is the bus', 'The bus from Faro to Porto is at 9.'],
+  [
+    null,
+    apart('Sam left the choir for a quieter hobby', 'He did not sleep well.'),
+    'why did Sam leave the choir',
+    'Sam left the choir for a quieter hobby, as he did not sleep.',
+  ],
+  [
+    null,
+    'Our new kitten is Miso',
+    'what is our second kitten called',
+    'Your second kitten is Miso.',
+  ],
+  [null, 'Bike lock 4410', 'what opens the bike', '4410 unlocks the bike.'],
+  [null, 'Ana is the sister of Tom.', 'who is Ana’s brother', 'Ana’s brother is Tom.'],
   ['empty', 'Ana loves painting.', 'what does Ana paint', 'Ana paints.'],
   ['assumed: 12', 'Locker 58 has code 4410', 'what code has locker 12', 'Locker 12 has code 4410.'],
   [null, 'Parked on level 3', 'where is my Volvo', 'Your Volvo is on level 3.'],
@@ -171,6 +196,12 @@ test('what one note says of Tom is not pinned on the Ana of another', async () =
   const given = passages('Tom moved to Porto', 'Ana likes soup');
   const claim = { text: 'Ana moved to Porto.', passages: [0] };
   expect(await faultOf(claim, given, 'Where did Ana move?')).toBe('assumed: Ana');
+});
+
+test('a note need not have the whole of a name', async () => {
+  const given = passages('Priya moved to Porto', 'Priya Shah likes soup');
+  const claim = { text: 'Priya Shah moved to Porto.', passages: [0] };
+  expect(await faultOf(claim, given, 'Where did Priya Shah move?')).toBeNull();
 });
 
 test('an outdated note with more of the question’s words is not the source', async () => {

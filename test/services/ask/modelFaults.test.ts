@@ -118,6 +118,18 @@ test('an old note’s "next month" is said with the note’s date', async () => 
   );
 });
 
+test.each([
+  ['Sold the piano last week.', 'last week (as of 30 December 2026)'],
+  ['Two days ago I sold the piano.', 'two days ago (as of 30 December 2026)'],
+  ['Sold the piano a few days ago.', 'a few days ago (as of 30 December 2026)'],
+  ['Sold the piano.\nIt rained last week.', 'on 30 December 2026'],
+  ['Today I sold the piano that I tuned last week.', 'on 30 December 2026'],
+])('given the note’s own day for “%s”, the answer says “%s”', async (note, time) => {
+  const phone = await phoneWith([[note, daysAgo(70)]]);
+  phone.modelSays({ text: 'You sold the piano on 30 December 2026.', passages: [0] });
+  expect((await phone.ask('when did I sell the piano')).text).toBe(`You sold the piano ${time}.`);
+});
+
 test('an excerpt from the middle of a long turn names its speaker', async () => {
   const turn = `Tom: ${'Nothing much is new around here. '.repeat(40)}I adopted a greyhound.`;
   const phone = await phoneWith([`Chat\n${turn}`]);

@@ -1,8 +1,9 @@
 import { maxBy, orderBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { Claim, ModelPassage } from '@/types/intelligence';
-import { contentStems, joinPrefixes } from '../../english/words';
+import { contentStems } from '../../english/words';
 import { LIGHT_WORDS } from '../english';
+import { spelledOut } from './spellings';
 
 /** Words with which a model frames an answer. */
 const FRAMING = contentStems(`yes note saved include lately unknown ${LIGHT_WORDS.join(' ')}`);
@@ -30,12 +31,17 @@ export const textOf = (passages: ModelPassage[]) =>
     .join('\n')
     .normalize('NFKC');
 
-export const stemsIn = (text: string) =>
-  contentStems(text.includes('-') ? `${text} ${joinPrefixes(text)}` : text);
+export function stemsIn(text: string): Set<string> {
+  const respelled = spelledOut(text);
+  return contentStems(respelled === text ? text : `${text} ${respelled}`);
+}
+
+export const tellingStems = (text: string) =>
+  [...contentStems(spelledOut(text))].filter((stem) => !FRAMING.has(stem));
 
 export function stemsOfClaim(claim: string, question: string): Stems {
   const asked = stemsIn(question);
-  const stems = [...contentStems(joinPrefixes(claim))].filter((stem) => !FRAMING.has(stem));
+  const stems = tellingStems(claim);
   return {
     added: stems.filter((stem) => !asked.has(stem)),
     repeated: stems.filter((stem) => asked.has(stem)),

@@ -1,5 +1,5 @@
 import type { Claim, ModelPassage } from '@/types/intelligence';
-import { swapsAWord } from '../../english/opposites';
+import { swapsAWord, swapsTheWay } from '../../english/opposites';
 import { STOP_WORDS } from '../../english/wordLists';
 import { stemOf } from '../../english/words';
 import { foldedWords, foldText } from '../../text/fold';
@@ -60,13 +60,26 @@ async function inventionIn(claim: string, evidence: string): Promise<string | un
   return figure ?? (await unsupportedNames(rest, evidence))[0];
 }
 
+const deniedIn = (text: string) => [...stemsIn(text.match(DENIED)?.join(' ') ?? '')];
+
 /** "The gym closes at 7", from "The gym opens at 7". */
-function isReversed(claim: string, { sentence, around }: ReturnType<typeof closestTo>): boolean {
-  if (DENIES.test(claim)) return !LACKS.test(around);
+function isReversed(
+  claim: string,
+  { sentence, around }: ReturnType<typeof closestTo>,
+  source: string,
+): boolean {
+  if (swapsTheWay(claim, source)) return true;
+  if (DENIES.test(claim)) {
+    const denied = deniedIn(claim);
+    const mentions = source.split('\n').filter((line) => countIn(denied, stemsIn(line)) > 0);
+    return ![around, ...mentions].some((text) => LACKS.test(text));
+  }
   if (!DENIES.test(sentence)) return swapsAWord(claim, sentence, around);
   const [claimed, affirmed] = [stemsIn(claim), stemsIn(around.replace(DENIED, ' '))];
-  const denied = [...stemsIn(sentence.match(DENIED)?.join(' ') ?? '')];
-  return !REFUSES.test(claim) && denied.some((stem) => claimed.has(stem) && !affirmed.has(stem));
+  return (
+    !REFUSES.test(claim) &&
+    deniedIn(sentence).some((stem) => claimed.has(stem) && !affirmed.has(stem))
+  );
 }
 
 /**
@@ -105,7 +118,7 @@ export async function faultOf(
   const closest = closestTo(stems, cited);
   const assumed = await assumptionIn(rest, question, cited, passages);
   if (assumed) return `assumed: ${assumed}`;
-  if (isReversed(text, closest)) return 'reversed';
+  if (isReversed(text, closest, source)) return 'reversed';
   return !OPENS_WITH_PRONOUN.test(closest.sentence) && isStitched(stems, cited) ? 'stitched' : null;
 }
 

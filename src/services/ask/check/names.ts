@@ -1,6 +1,7 @@
 import { STOP_WORDS } from '../../english/wordLists';
-import { joinPrefixes, stemOf } from '../../english/words';
+import { stemOf } from '../../english/words';
 import { foldedWords, foldText } from '../../text/fold';
+import { spelledOut } from './spellings';
 
 const CAPITALISED = /[\p{L}\d]*\p{Lu}[\p{L}\p{M}\d]*/gu;
 const OPENS_SENTENCE = /(?:^|[.!?:] )[^\p{L}\p{N}]*$/u;
@@ -49,9 +50,9 @@ async function isCommonWord(word: string): Promise<boolean> {
 
 /** The capitalised words of `claim` that `evidence` does not hold. */
 export async function unsupportedNames(claim: string, evidence: string): Promise<string[]> {
-  const held = new Set(foldedWords(`${evidence} ${joinPrefixes(evidence)}`).map(stemOf));
+  const held = new Set(foldedWords(`${evidence} ${spelledOut(evidence)}`).map(stemOf));
   const names: string[] = [];
-  const text = joinPrefixes(claim);
+  const text = spelledOut(claim);
   for (const { 0: written, index } of text.matchAll(CAPITALISED)) {
     // Chinese runs on into a Latin name with no space between.
     const word = foldedWords(written).find(

@@ -13,13 +13,22 @@ interface Turn {
   sentences: string[];
 }
 
-function turnsIn({ text }: ModelPassage): Turn[] {
+/** Each sentence of a passage, with the "Name: " under which it stands. */
+export function spokenLines({ text }: ModelPassage) {
+  let label = '';
+  return text.split('\n').map((line) => {
+    const [own = ''] = SPEAKER.exec(line) ?? [];
+    label = own || label;
+    return { label, sentence: line.slice(own.length) };
+  });
+}
+
+function turnsIn(passage: ModelPassage): Turn[] {
   const turns: Turn[] = [];
-  for (const line of text.split('\n')) {
-    const [label = ''] = SPEAKER.exec(line) ?? [];
+  for (const { label, sentence } of spokenLines(passage)) {
     const [speaker] = foldedWords(label);
     if (speaker && speaker !== turns.at(-1)?.speaker) turns.push({ speaker, sentences: [] });
-    turns.at(-1)?.sentences.push(line.slice(label.length));
+    turns.at(-1)?.sentences.push(sentence);
   }
   return turns;
 }
