@@ -6,6 +6,9 @@ const speech = vi.hoisted(() => {
   return {
     start: vi.fn(),
     abort: vi.fn(),
+    setAudioSessionActiveIOS: vi.fn(() => {
+      throw new Error('The session is busy.');
+    }),
     emit: (event, body) => listeners.get(event)?.(body),
     addListener(event, listener) {
       listeners.set(event, listener);
@@ -40,6 +43,9 @@ test('on iOS the app, and not the library’s timer, says when the speaker has f
   });
   for (const event of ['audiostart', 'nomatch', 'end']) speech.emit(event);
   expect(await outcome).toBe('done');
+  expect(speech.setAudioSessionActiveIOS.mock.calls).toEqual([
+    [false, { notifyOthersOnDeactivation: true }],
+  ]);
 });
 
 test('a cancel made before the microphone has opened still closes it', async () => {
@@ -53,4 +59,5 @@ test('a cancel made before the microphone has opened still closes it', async () 
   speech.emit('error', { error: 'aborted' });
   speech.emit('end');
   expect(await outcome).toBe('failed');
+  expect(speech.setAudioSessionActiveIOS).not.toHaveBeenCalled();
 });

@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit/util';
 import {
   ExpoSpeechRecognitionModule,
   type ExpoSpeechRecognitionOptions,
@@ -17,8 +18,16 @@ const FROM_MICROPHONE: ExpoSpeechRecognitionOptions = {
   },
 };
 
+/** The library leaves its iOS session active, which keeps the user's music paused. */
+const letMusicResume = () =>
+  ExpoSpeechRecognitionModule.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+
 export const dictation: Dictation = {
-  listen: (request, onHypothesis, signal) =>
-    runRecogniser(request, FROM_MICROPHONE, onHypothesis, signal),
+  async listen(request, onHypothesis, signal) {
+    const outcome = await runRecogniser(request, FROM_MICROPHONE, onHypothesis, signal);
+    // A cancelled one may have given way to Listen, whose session this now is.
+    if (Platform.OS === 'ios' && !signal.aborted) attempt(letMusicResume);
+    return outcome;
+  },
   finish: () => ExpoSpeechRecognitionModule.stop(),
 };
