@@ -123,7 +123,8 @@ test.each([
   ['Two days ago I sold the piano.', 'two days ago (as of 30 December 2026)'],
   ['Sold the piano a few days ago.', 'a few days ago (as of 30 December 2026)'],
   ['Sold the piano.\nIt rained last week.', 'on 30 December 2026'],
-  ['Today I sold the piano that I tuned last week.', 'on 30 December 2026'],
+  ['Tuned the piano last week, and sold it today.', 'on 30 December 2026'],
+  ['Sold the piano I bought last year.', 'on 30 December 2026'],
 ])('given the note’s own day for “%s”, the answer says “%s”', async (note, time) => {
   const phone = await phoneWith([[note, daysAgo(70)]]);
   phone.modelSays({ text: 'You sold the piano on 30 December 2026.', passages: [0] });

@@ -1,5 +1,6 @@
 import type { Claim, Doubt, Likeness, ModelPassage, ModelResult } from '@/types/intelligence';
 import { succeed } from '@/types/result';
+import { FOREIGN_STOP_WORDS } from '../english';
 import { LEADING_NOTES } from '../excerpts';
 import { readQuestion } from '../question';
 import { evidenceIn } from './evidence';
@@ -25,7 +26,7 @@ function phrasesWith(stems: string[], question: string): string[] {
  */
 export function doubtAbout(claim: Claim, passages: ModelPassage[], thread: string): Doubt | null {
   const question = thread.slice(thread.lastIndexOf('\n') + 1);
-  const subjects = readQuestion(question, 0).terms.filter(({ isSubject }) => isSubject);
+  const subjects = readQuestion(question, 0).terms.filter(({ isSubject, word }) => isSubject && !FOREIGN_STOP_WORDS.has(word));
   const asked = tellingStems(question).filter((stem) =>
     subjects.some((term) => term.stem === stem),
   );

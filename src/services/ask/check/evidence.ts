@@ -9,7 +9,7 @@ const ROOM = 450;
 const OVERRUN = 300;
 const NEIGHBOURS = [-1, 1, -2, 2];
 /** Among sentences that add as much, the one that says most in all comes first. */
-const TIE_BREAK = 0.1;
+const TIE_BREAK = 0.01;
 
 const beyond = ({ added, repeated }: Stems, held: Set<string>): Stems => ({
   added: added.filter((stem) => !held.has(stem)),
