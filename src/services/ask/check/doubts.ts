@@ -26,7 +26,9 @@ function phrasesWith(stems: string[], question: string): string[] {
  */
 export function doubtAbout(claim: Claim, passages: ModelPassage[], thread: string): Doubt | null {
   const question = thread.slice(thread.lastIndexOf('\n') + 1);
-  const subjects = readQuestion(question, 0).terms.filter(({ isSubject, word }) => isSubject && !FOREIGN_STOP_WORDS.has(word));
+  const subjects = readQuestion(question, 0).terms.filter(
+    ({ isSubject, word }) => isSubject && !FOREIGN_STOP_WORDS.has(word),
+  );
   const asked = tellingStems(question).filter((stem) =>
     subjects.some((term) => term.stem === stem),
   );
