@@ -24,7 +24,7 @@ export const queryClient = new QueryClient({
 });
 
 /** Reloads what is on screen when the index changes or the app comes to the front. */
-export function keepQueriesLive({ index, notes, device }: Services) {
+export function keepQueriesLive({ index, notes, device, activity }: Services) {
   const predicate = (query: Query) => query.meta?.readsIndex !== false;
   const invalidate = () => queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
   let restMs = REST_MS.shortest;
@@ -35,7 +35,12 @@ export function keepQueriesLive({ index, notes, device }: Services) {
     await invalidate();
     await delay(REST_MS.shortest);
     await new Promise<void>((resolve) => {
-      setTimeout((endRest = resolve), restMs - REST_MS.shortest);
+      endRest = resolve;
+      // Like indexing itself, its reloads give way to taps.
+      const isIndexing = restMs === REST_MS.longest;
+      void delay(restMs - REST_MS.shortest)
+        .then(() => (isIndexing ? activity.nextLull() : null))
+        .then(() => resolve());
       restMs = Math.min(restMs * 1.5, REST_MS.longest);
     });
   });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createCore } from '@/services/core';
 import { nextTurn, startPhone } from '../support/phone';
 
@@ -74,6 +74,39 @@ describe('the queue', () => {
     await phone.settle();
     expect(await queue.countWaiting('i')).toBe(0);
   });
+
+  it.each([
+    ['extractEntities', 'names'],
+    ['embed', 'embedding'],
+  ])(
+    'stops calling %s within a long note when the user taps, and goes on later',
+    async (call, kind) => {
+      const phone = await startPhone();
+      await phone.settle();
+      const { queue, activity } = phone.services;
+      const { intelligence } = phone.device;
+      const original = intelligence[call];
+      let calls = 0;
+      intelligence[call] = (text) => {
+        if (++calls === 1) activity.noteInput();
+        return original(text);
+      };
+      await phone.save(
+        Array.from({ length: 120 }, (_, at) => `Day ${at} was spent walking in Lisbon.`).join(' '),
+      );
+      await vi.waitFor(async () => {
+        await phone.pass(1);
+        expect(calls).toBeGreaterThan(0);
+      }, 20_000);
+      await phone.pass(500);
+      await queue.drained();
+      expect([calls, await queue.countWaiting(kind)]).toEqual([1, 1]);
+      await phone.pass(1000);
+      await phone.settle();
+      expect(calls).toBeGreaterThan(2);
+      expect(await queue.countWaiting(kind)).toBe(0);
+    },
+  );
 
   it('marks a failure in the file, and Retry runs the job again', async () => {
     const phone = await startPhone();

@@ -26,7 +26,7 @@ interface Reading {
 }
 
 /** Finds what a note names, a short piece at a time, and links the note to it. */
-export function createNamesJob({ device, index }: Core): JobKind {
+export function createNamesJob({ device, index, activity }: Core): JobKind {
   let unfinished: Reading | null = null;
   index.emptied.subscribe(() => (unfinished = null));
 
@@ -60,9 +60,11 @@ export function createNamesJob({ device, index }: Core): JobKind {
       for (const piece of pieces.slice(hashes.length)) {
         if (found.size > TAGGED_A_STEP) break;
         const hash = hashOf(piece);
-        hashes.push(hash);
-        if (!stored.has(hash) || hashes.length % HASHED_A_FRAME === 0)
+        if (!stored.has(hash) || (hashes.length + 1) % HASHED_A_FRAME === 0)
           await letScreenDraw(device.clock);
+        // Tagging holds the thread on which a tap is being answered.
+        if (activity.nextLull()) break;
+        hashes.push(hash);
         if (stored.has(hash)) continue;
         const names = await device.intelligence.extractEntities(proseOf(piece));
         if (!names.ok && (names.reason === 'busy' || names.reason === 'unavailable')) {

@@ -102,6 +102,8 @@ export function createQueue(
         const note = await table.next(worker.kind.name, worker.postponed);
         if (!note) continue;
         if (holds.size > 0) return false;
+        // A tap may have come while the note was being read.
+        if (worker.kind.lane === 'indexing' && activity.nextLull()) return true;
         workers = [...workers.filter((other) => other !== worker), worker];
         const wakesBefore = wakeCount;
         const outcome = await attempt(worker, note);

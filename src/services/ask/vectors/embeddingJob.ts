@@ -41,7 +41,7 @@ async function embedPassage(
   return succeed({ model, vectors });
 }
 
-export function createEmbeddingJob({ device, index }: Core): JobKind {
+export function createEmbeddingJob({ device, index, activity }: Core): JobKind {
   let unfinished: Progress | null = null;
 
   async function start(note: Note): Promise<Progress> {
@@ -69,7 +69,7 @@ export function createEmbeddingJob({ device, index }: Core): JobKind {
         const hash = hashOf(note.title + passage.markdown.trim());
         if (hashes.has(hash)) kept.push([passage.id, note.key, hash]);
         else {
-          if (calls >= EMBEDDED_A_STEP) break;
+          if (calls >= EMBEDDED_A_STEP || activity.nextLull()) break;
           const embedded = await embedPassage(device.intelligence, note, passage);
           if (embedded.ok) {
             const { model, vectors } = embedded.value;
