@@ -62,10 +62,10 @@ const PART_RULES: Rule<{ part: DayPart; isToday: boolean }>[] = [
 const timeOn = (day: Date, hour: number, minute = 0) => new Date(day).setHours(hour, minute, 0, 0);
 
 /** A repeat keeps the hour of its first day, so it cannot start on the night that skips that hour. */
-function firstTime(day: Date, repeat: Repeat, hour: number, minute?: number): number {
+function firstTime(day: Date, repeat: Repeat, hour: number, minute = 0): number {
   const time = timeOn(day, hour, minute);
-  const isSkipped =
-    new Date(time).getHours() !== new Date(Date.UTC(2000, 0, 1, hour, minute ?? 0)).getUTCHours();
+  const meant = new Date(Date.UTC(2000, 0, 1, hour, minute)).getUTCHours();
+  const isSkipped = new Date(time).getHours() !== meant;
   return isSkipped && repeat !== 'none' ? timeOn(STEPS[repeat].add(day, 1), hour, minute) : time;
 }
 
