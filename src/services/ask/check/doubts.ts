@@ -4,7 +4,7 @@ import { FOREIGN_STOP_WORDS } from '../english';
 import { LEADING_NOTES } from '../excerpts';
 import { readQuestion } from '../question';
 import { evidenceIn } from './evidence';
-import { stemsIn, stemsOfClaim, tellingStems, textOf } from './grounds';
+import { citedBy, stemsIn, stemsOfClaim, tellingStems, textOf } from './grounds';
 
 const WORD = /[\p{L}\p{N}](?:[^\s,;:?!"“”()]*[\p{L}\p{M}\p{N}])?/gu;
 
@@ -33,8 +33,7 @@ export function doubtAbout(claim: Claim, passages: ModelPassage[], thread: strin
     subjects.some((term) => term.stem === stem),
   );
   const stems = { ...stemsOfClaim(claim.text, thread), repeated: asked };
-  const cited = claim.passages.flatMap((place) => passages[place] ?? []);
-  const evidence = cited.map((passage) => evidenceIn(passage, stems));
+  const evidence = citedBy(claim, passages).map((passage) => evidenceIn(passage, stems));
   const held = stemsIn(textOf(evidence));
   const lacking = phrasesWith(
     asked.filter((stem) => !held.has(stem)),

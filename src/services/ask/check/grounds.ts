@@ -25,6 +25,9 @@ export interface Stems {
   repeated: string[];
 }
 
+export const citedBy = (claim: Claim, passages: ModelPassage[]) =>
+  claim.passages.flatMap((place) => passages[place] ?? []);
+
 export const textOf = (passages: ModelPassage[]) =>
   passages
     .map(({ title, text }) => `${title}\n${text}`)

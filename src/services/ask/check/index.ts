@@ -14,6 +14,7 @@ import {
 } from '../english';
 import { withoutKnownDates } from './dates';
 import {
+  citedBy,
   closestTo,
   countIn,
   isStitched,
@@ -91,7 +92,7 @@ export async function faultOf(
   passages: ModelPassage[],
   thread: string,
 ): Promise<string | null> {
-  const cited = claim.passages.flatMap((place) => passages[place] ?? []);
+  const cited = citedBy(claim, passages);
   const [text, source] = [claim.text.normalize('NFKC'), textOf(cited)];
   const [question = '', ...earlier] = thread.normalize('NFKC').split('\n').reverse();
   const asksWhether = ASKS_WHETHER.test(question);
@@ -115,9 +116,9 @@ export async function faultOf(
   if (!addsFigure && !isGrounded(stems, source)) return 'ungrounded';
   if (asksWhether) return null;
   if (!addsFigure && stems.added.length === 0 && ASKS_FOR_MORE.test(question)) return 'empty';
-  const closest = closestTo(stems, cited);
   const assumed = await assumptionIn(rest, question, cited, passages);
   if (assumed) return `assumed: ${assumed}`;
+  const closest = closestTo(stems, cited);
   if (isReversed(text, closest, source)) return 'reversed';
   return !OPENS_WITH_PRONOUN.test(closest.sentence) && isStitched(stems, cited) ? 'stitched' : null;
 }
