@@ -22,7 +22,9 @@ export function Graph({ contents }: { contents: GraphContents }) {
   // A rebuilt index clears the sky, and may then give the very same contents.
   const isCleared = sky === null;
   useEffect(() => {
-    if (isFocused) inBackground(graph.arrange(contents));
+    if (!isFocused) return;
+    inBackground(graph.arrange(contents));
+    return graph.stopArranging;
   }, [graph, inBackground, contents, isFocused, isCleared]);
 
   if (contents.dots.length === 0) {

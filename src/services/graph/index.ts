@@ -33,8 +33,8 @@ export function createGraph(core: Core, { names }: { names: Names }) {
     points: [],
   });
   const sky = createStore<Sky | null>(() => null);
-  const pause = () => letScreenDraw(core.device.clock);
   let wanted: GraphContents | null = null;
+  const mayGoOn = () => letScreenDraw(core.device.clock).then(() => wanted !== null);
 
   const arrangeWanted = coalesce(async () => {
     const contents = wanted;
@@ -48,7 +48,7 @@ export function createGraph(core: Core, { names }: { names: Names }) {
     const hasChanged = shape !== before.shape || points.length < keys.length;
     const edgeCount = contents.edges.length;
     if (hasChanged && keys.length > 0) {
-      points = await settle(contents, known, Math.abs(edgeCount - before.edgeCount), pause);
+      points = await settle(contents, known, Math.abs(edgeCount - before.edgeCount), mayGoOn);
     }
     if (!wanted) return;
     sky.setState({ ...contents, points: intoUnitBall(points) }, true);
@@ -65,6 +65,10 @@ export function createGraph(core: Core, { names }: { names: Names }) {
     arrange(contents: GraphContents) {
       wanted = contents;
       return arrangeWanted();
+    },
+    /** Settling a graph that is out of view would slow the screen that is in view. */
+    stopArranging() {
+      wanted = null;
     },
   };
 }

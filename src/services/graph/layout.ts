@@ -27,12 +27,12 @@ function startingPoints({ edges }: GraphContents, known: (Point | undefined)[]) 
   return points;
 }
 
-/** Runs the forces until they rest, with a `pause` after each slice of the work. */
+/** Runs the forces until they rest, in slices. Before each it awaits `mayGoOn`. */
 export async function settle(
   contents: GraphContents,
   known: (Point | undefined)[],
   changedEdges: number,
-  pause: () => Promise<void>,
+  mayGoOn: () => Promise<boolean>,
 ): Promise<Point[]> {
   const bodies = startingPoints(contents, known).map(([x, y, z] = [NaN, NaN, NaN], place) => ({
     x,
@@ -44,8 +44,7 @@ export async function settle(
   const simulation = simulate(bodies, contents.edges)
     .alpha(clamp(changes / bodies.length / UPHEAVAL, GENTLE, 1))
     .alphaDecay(COOLING);
-  while (simulation.alpha() > COLD) {
-    await pause();
+  while (simulation.alpha() > COLD && (await mayGoOn())) {
     simulation.tick(Math.max(1, Math.floor(DOTS_A_SLICE / bodies.length)));
   }
   return bodies.map(({ x, y, z }) => [Math.round(x), Math.round(y), Math.round(z)]);

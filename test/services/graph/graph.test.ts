@@ -78,6 +78,22 @@ test('past 300 dots it keeps the hubs and the newest notes, and says so', async 
   expect(dots.slice(0, 4).map(nameOf).sort()).toEqual(['Berlin', 'Lisbon', 'Madrid', 'Newest']);
 });
 
+test('a graph that goes out of view stops settling, and keeps no half-made places', async () => {
+  const phone = await startPhone({ files: library(30) });
+  const { graph } = phone.services;
+  const contents = await graph.load();
+  const { after } = phone.device.clock;
+  const pauses = vi.spyOn(phone.device.clock, 'after').mockImplementation((ms, run) => {
+    if (pauses.mock.calls.length === 3) graph.stopArranging();
+    return after(ms, run);
+  });
+  await graph.arrange(contents);
+  expect(pauses).toHaveBeenCalledTimes(3);
+  expect(graph.sky.getState()).toBeNull();
+  expect((await skyOf(phone)).dots).toHaveLength(33);
+  expect(pauses.mock.calls.length).toBeGreaterThan(10);
+});
+
 test.each([1, 2, 40])('%i notes stay in the frame however it is turned', async (count) => {
   const sky = await skyOf(await startPhone({ files: library(count) }));
   for (let drag = 0; drag < 800; drag += 50) {
