@@ -32,7 +32,7 @@ async function withEmbedder(notes, vectorOf = knowsBicycles) {
   return { phone, embedder, stored };
 }
 
-test.each([1, 4500])(
+test.each([1, 12_500])(
   'a strong vector match needs no shared word, among %d passages',
   async (count) => {
     const { phone } = await withEmbedder([

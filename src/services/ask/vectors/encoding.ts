@@ -1,3 +1,4 @@
+import { Buffer } from 'buffer';
 import { range } from 'es-toolkit/math';
 
 const SKETCH_BITS = 256;
@@ -7,12 +8,11 @@ const HALVES = SKETCH_BITS / 16;
 /** A byte a dimension: a quarter of the room, and cosines stay within about 0.002. */
 export function toBytes(vector: Float32Array): Uint8Array {
   const largest = vector.reduce((most, value) => Math.max(most, Math.abs(value)), 0) || 1;
-  return Uint8Array.from(vector, (value) => Math.round((value * 127) / largest));
+  return new Uint8Array(vector.map((value) => Math.round((value * 127) / largest)));
 }
 
 /** A passage's vectors are stored end to end, and so are their sketches. */
-export const endToEnd = (parts: Uint8Array[]) =>
-  Uint8Array.from(parts.flatMap((part) => [...part]));
+export const endToEnd = (parts: Uint8Array[]) => new Uint8Array(Buffer.concat(parts));
 
 export function cosine(unit: Float32Array, bytes: Uint8Array): number {
   const stored = new Int8Array(bytes.buffer, bytes.byteOffset, bytes.length);

@@ -5,7 +5,7 @@ import { PLACE_BITS } from '../passages';
 import { cosinesOf, distances, SKETCH_BYTES, toSketch } from './encoding';
 
 /** Passages a query. The screen draws while the next are read, and none stays in memory. */
-const PAGE = 4096;
+const PAGE = 12_000;
 const SHORTLIST = 96;
 const SAMPLE = 40;
 
@@ -21,19 +21,24 @@ export interface Similarities {
 async function scanSketches(index: Index, { model, vector }: Embedding, keys: number[] | null) {
   const sketch = toSketch(vector);
   const scope = keys ? `AND passage >> ${PLACE_BITS} IN ${LIST}` : '';
-  let nearest: { id: number; distance: number }[] = [];
-  const spread: number[] = [];
-  let count = 0;
-  for (let after: number | undefined = -1; after !== undefined;) {
-    const [page] = await index.query<{ ids: string; sizes: string; sketches: Uint8Array | null }>(
+  const readPage = (after: number) =>
+    index.query<{ ids: string; sizes: string; sketches: Uint8Array | null }>(
       `SELECT json_group_array(passage) AS ids, json_group_array(length(sketch) / ${SKETCH_BYTES}) AS sizes,
               CAST(group_concat(sketch, '') AS BLOB) AS sketches
        FROM (SELECT passage, sketch FROM vectors INDEXED BY sketches
              WHERE model = ? AND passage > ? ${scope} ORDER BY passage LIMIT ${PAGE})`,
       keys ? [model, after, list(keys)] : [model, after],
     );
+  let nearest: { id: number; distance: number }[] = [];
+  const spread: number[] = [];
+  let count = 0;
+  for (let reading = readPage(-1); ;) {
+    const [page] = await reading;
     if (!page?.sketches) break;
     const ids = JSON.parse(page.ids) as number[];
+    const last = ids[PAGE - 1];
+    // SQLite reads the next page while this one is compared.
+    reading = last === undefined ? Promise.resolve([]) : readPage(last);
     const sizes = JSON.parse(page.sizes) as number[];
     const found = distances(sketch, page.sketches);
     const bound = nearest[SHORTLIST - 1]?.distance ?? found.slice().sort()[SHORTLIST] ?? Infinity;
@@ -47,7 +52,6 @@ async function scanSketches(index: Index, { model, vector }: Embedding, keys: nu
     nearest = nearest.sort((a, b) => a.distance - b.distance || b.id - a.id).slice(0, SHORTLIST);
     spread.push(...takeEvenly(ids));
     count += found.length;
-    after = ids[PAGE - 1];
   }
   return { nearest: nearest.map(({ id }) => id), sample: takeEvenly(spread), count };
 }
