@@ -5,15 +5,29 @@ import { joinSpeech } from './utterances';
 /** A lecture has no pause long enough to end a turn, but still needs paragraphs. */
 const LONGEST_TURN_MS = 30_000;
 
-export const continuesTurn = (turn: TranscriptSegment, line: TranscriptSegment) =>
+type Span = Pick<TranscriptSegment, 'startMs' | 'endMs'>;
+
+export const continuesTurn = (turn: Span, line: Span) =>
   line.startMs <= turn.endMs && line.startMs - turn.startMs < LONGEST_TURN_MS;
+
+/** For each line, whether a real pause comes before it. */
+export function pausesBefore(lines: Span[]): boolean[] {
+  const turn = { startMs: -Infinity, endMs: -Infinity };
+  return lines.map((line) => {
+    const opensTurn = !continuesTurn(turn, line);
+    if (opensTurn) turn.startMs = line.startMs;
+    turn.endMs = line.endMs;
+    return opensTurn;
+  });
+}
 
 /** Joins the lines that follow each other with no real pause. */
 export function toTurns(lines: TranscriptSegment[]): TranscriptSegment[] {
   const turns: TranscriptSegment[] = [];
-  for (const line of lines) {
+  const pauses = pausesBefore(lines);
+  for (const [place, line] of lines.entries()) {
     const turn = turns.at(-1);
-    if (turn && continuesTurn(turn, line)) {
+    if (turn && !pauses[place]) {
       turn.endMs = line.endMs;
       turn.text = joinSpeech([turn.text, line.text]);
     } else turns.push({ ...line });

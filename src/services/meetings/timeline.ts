@@ -1,4 +1,3 @@
-import { sortBy } from 'es-toolkit/array';
 import type { Meeting, TranscriptSegment } from '@/types/meeting';
 import { foldedWords, foldText } from '../text/fold';
 import { phrasePattern } from '../text/marks';
@@ -26,7 +25,7 @@ export function timelineOf(
     opensTurn: !!openings[at],
     key: `line${at}`,
   }));
-  return sortBy([...asides, ...lines], ['startMs']);
+  return [...asides, ...lines].sort((a, b) => a.startMs - b.startMs);
 }
 
 /** The place of the line being said at a moment: the last to have begun, or else the first. */

@@ -1,13 +1,10 @@
 import type { TranscriptSegment } from '@/types/meeting';
-import { toTurns } from '../listen/turns';
+import { pausesBefore } from '../listen/turns';
 
 /** For each line, whether it opens a turn: after a pause, or with another speaker. */
 export function turnOpenings(transcript: TranscriptSegment[]): boolean[] {
-  const afterPauses = new Set(toTurns(transcript).map(({ startMs }) => startMs));
-  return transcript.map(
-    ({ startMs, speaker }, at) =>
-      afterPauses.has(startMs) || speaker !== transcript[at - 1]?.speaker,
-  );
+  const pauses = pausesBefore(transcript);
+  return transcript.map(({ speaker }, at) => pauses[at] || speaker !== transcript[at - 1]?.speaker);
 }
 
 /** The lines that were said in one go with the line at `place`. */
