@@ -3,12 +3,11 @@ import { EmptyState, NotLoaded } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 import { MeetingDetail } from '@/components/meetings/MeetingDetail';
 import { BackButton, Header } from '@/components/navigation/Header';
-import { useLive } from '@/store/live';
+import { useMeetingNote } from '@/store/meetings';
 
 export default function MeetingScreen() {
   const { id, at } = useLocalSearchParams<{ id: string; at?: string }>();
-  const query = useLive(['meeting', id], ({ notes }) => notes.get(id));
-  const { data: note } = query;
+  const { query, note } = useMeetingNote(id);
   const atMs = at && Number(at) >= 0 ? Number(at) : null;
 
   if (note?.kind === 'meeting') return <MeetingDetail key={id} note={note} atMs={atMs} />;

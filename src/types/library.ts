@@ -12,6 +12,11 @@ export interface WriteOptions {
   underWay?: boolean;
 }
 
+export interface UpdateOptions extends WriteOptions {
+  /** Called once the file holds the change, before the index does. */
+  onWritten?(note: Note): void;
+}
+
 export interface NewNote {
   /** With an id of the caller's, creating twice gives the first note again. `[\w-]`, up to 64. */
   id?: string;
@@ -63,7 +68,7 @@ export interface Notes {
   update(
     id: string,
     edit: (note: Note) => NoteEdit | null,
-    options?: WriteOptions,
+    options?: UpdateOptions,
   ): Promise<WriteResult>;
   /** Moves the file to the vault's `.trash`. */
   remove(id: string, options?: WriteOptions): Promise<WriteResult<Removal>>;

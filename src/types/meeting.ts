@@ -1,4 +1,4 @@
-import type { WriteOptions, WriteResult } from './library';
+import type { UpdateOptions, WriteOptions, WriteResult } from './library';
 import type { Note } from './note';
 
 export interface TranscriptSegment extends Pick<Moment, 'details'> {
@@ -83,6 +83,6 @@ export interface MeetingFiles {
   update(
     id: string,
     edit: (meeting: Meeting) => Partial<Meeting>,
-    options?: WriteOptions,
+    options?: UpdateOptions,
   ): Promise<WriteResult>;
 }

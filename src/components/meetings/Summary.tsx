@@ -44,7 +44,7 @@ export function Summary({ note, meeting }: MeetingProps) {
         <CorrectionSheet
           title="Correct the summary"
           fields={{ summary: { label: 'Summary', value: meeting.summary, isLong: true } }}
-          onSave={(changes) => meetings.update(note.id, () => changes)}
+          onSave={({ summary }) => meetings.correctSummary(note.id, summary)}
           onClose={() => setIsCorrecting(false)}
         />
       )}

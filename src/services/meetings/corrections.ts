@@ -1,3 +1,4 @@
+import type { WriteResult } from '@/types/library';
 import type {
   Meeting,
   MeetingAction,
@@ -5,7 +6,10 @@ import type {
   Moment,
   TranscriptSegment,
 } from '@/types/meeting';
-import { fail, type Result } from '@/types/result';
+import type { Note } from '@/types/note';
+import { fail, succeed, type Result } from '@/types/result';
+import { createEmitter, type Signal } from '@/types/signal';
+import type { Core } from '../core';
 import { oneLine } from '../text/toMarkup';
 import { turnAround } from './turns';
 
@@ -18,7 +22,19 @@ const CHANGED_MEANWHILE = fail(
 );
 
 /** The user's changes to a meeting. Each finds its line in the file as it now stands. */
-export function createCorrections(meetings: MeetingFiles) {
+export function createCorrections({ inBackground }: Core, meetings: MeetingFiles) {
+  const corrected = createEmitter<Note>();
+
+  /** Resolves once the file is written: indexing hours of speech again takes far longer. */
+  const correct = (id: string, edit: (meeting: Meeting) => Partial<Meeting>) =>
+    new Promise<WriteResult>((resolve, reject) => {
+      function onWritten(note: Note) {
+        corrected.emit(note);
+        resolve(succeed(note));
+      }
+      inBackground(meetings.update(id, edit, { onWritten }).then(resolve, reject));
+    });
+
   async function atLine(
     id: string,
     list: ItemList | 'transcript',
@@ -26,7 +42,7 @@ export function createCorrections(meetings: MeetingFiles) {
     edit: (meeting: Meeting, place: number) => Partial<Meeting>,
   ): Promise<Result<unknown>> {
     let place = -1;
-    const saved = await meetings.update(id, (meeting) => {
+    const saved = await correct(id, (meeting) => {
       place = meeting[list].findIndex((other) => other.startMs === startMs && other.text === text);
       return place < 0 ? {} : edit(meeting, place);
     });
@@ -34,8 +50,13 @@ export function createCorrections(meetings: MeetingFiles) {
   }
 
   return {
+    /** Gives a corrected note before the index can. */
+    corrected: corrected as Signal<Note>,
+
+    correctSummary: (id: string, summary: string) => correct(id, () => ({ summary })),
+
     rename: async (id: string, title: string) =>
-      title.trim() ? meetings.update(id, () => ({ title })) : NO_WORDS,
+      title.trim() ? correct(id, () => ({ title })) : NO_WORDS,
 
     async correctItem(id: string, list: ItemList, item: Moment, changes: Partial<MeetingAction>) {
       if (changes.text?.trim() === '') return NO_WORDS;

@@ -22,7 +22,7 @@ export function createMeetings(core: Core) {
 
   return {
     ...meetings,
-    ...createCorrections(meetings),
+    ...createCorrections(core, meetings),
     shareAsMarkdown: createSharing(core),
 
     /** What the user added, corrected, ticked or removed stays so. */

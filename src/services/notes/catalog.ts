@@ -1,4 +1,4 @@
-import type { Notes } from '@/types/library';
+import type { Notes, UpdateOptions } from '@/types/library';
 import type { FileFault, Note, NoteSummary } from '@/types/note';
 import type { Index, Indexer } from '@/types/queue';
 import { createEmitter } from '@/types/signal';
@@ -11,7 +11,14 @@ import { imagesOf } from './media';
 import { toNote, toSummary, type NoteRow, type TextRow } from './noteRows';
 import { searchIndexer } from './search';
 
-export interface CatalogEntry {
+const COLUMNS = `id, file_id, revision, path, name, kind, title, snippet, thumbnail,
+  status, problem, fault, created_at, updated_at, size, modified_at, read_at`;
+const WRITE_NOTE = `INSERT INTO notes (key, ${COLUMNS}) VALUES (?, ${COLUMNS.replace(/\w+/g, '?')})
+  ON CONFLICT (key) DO UPDATE SET ${COLUMNS.replace(/\w+/g, '$& = excluded.$&')}`;
+
+const keysOf = (rows: NoteRow[]) => rows.map(({ key }) => key);
+
+export interface CatalogEntry extends Pick<UpdateOptions, 'onWritten'> {
   id: string;
   file: StoredFile;
   content: NoteFile;
@@ -73,27 +80,30 @@ export async function openCatalog(index: Index, clock: Clock): Promise<Catalog> 
     };
   }
 
-  async function erase(sql: Sql, keys: number[]) {
-    if (keys.length === 0) return;
-    for (const indexer of [searchIndexer, ...indexers]) await indexer.remove(sql, keys);
-    await sql.query(`DELETE FROM notes WHERE key IN ${LIST}`, [list(keys)]);
-    await sql.query(`DELETE FROM texts WHERE key IN ${LIST}`, [list(keys)]);
+  async function unindex(sql: Sql, rows: NoteRow[]) {
+    if (rows.length === 0) return;
+    for (const indexer of [searchIndexer, ...indexers]) await indexer.remove(sql, keysOf(rows));
   }
 
-  async function insert(sql: Sql, rows: TextRow[]) {
+  async function erase(sql: Sql, rows: NoteRow[]) {
+    if (rows.length === 0) return;
+    await sql.query(`DELETE FROM notes WHERE key IN ${LIST}`, [list(keysOf(rows))]);
+    await sql.query(`DELETE FROM texts WHERE key IN ${LIST}`, [list(keysOf(rows))]);
+  }
+
+  /** In place: reads share the connection, and one must not find a note gone while it is saved. */
+  async function write(sql: Sql, rows: TextRow[]) {
     await sql.runEach(
-      `INSERT INTO notes (key, id, file_id, revision, path, name, kind, title, snippet, thumbnail,
-         status, problem, fault, created_at, updated_at, size, modified_at, read_at)
-       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+      'INSERT OR REPLACE INTO texts (key, body_start, fields, text) VALUES (?, ?, ?, ?)',
+      rows.map((row) => [row.key, row.bodyStart, row.fields, row.text]),
+    );
+    await sql.runEach(
+      WRITE_NOTE,
       rows.map((row) => [
         ...[row.key, row.id, row.fileId, row.revision, row.path, comparable(nameOf(row.path))],
         ...[row.kind, row.title, row.snippet, row.thumbnail, row.status, row.problem, row.fault],
         ...[row.createdAt, row.updatedAt, row.size, row.modifiedAt, clock.now()],
       ]),
-    );
-    await sql.runEach(
-      'INSERT INTO texts (key, body_start, fields, text) VALUES (?, ?, ?, ?)',
-      rows.map((row) => [row.key, row.bodyStart, row.fields, row.text]),
     );
   }
 
@@ -106,13 +116,16 @@ export async function openCatalog(index: Index, clock: Clock): Promise<Catalog> 
       if (entries.length === 0) return [];
       const rows = entries.map(toRow);
       const notes = rows.map(toNote);
+      notes.forEach((note, place) => entries[place]?.onWritten?.(note));
       const readable = notes.filter((note) => !note.fault);
+      const replaced = entries.flatMap(({ previous }) => previous ?? []);
+      const removed = entries.flatMap(({ id, previous }) =>
+        previous && previous.id !== id ? previous : [],
+      );
       await index.transaction(async (sql) => {
-        await erase(
-          sql,
-          entries.flatMap(({ previous }) => previous?.key ?? []),
-        );
-        await insert(sql, rows);
+        await unindex(sql, replaced);
+        await erase(sql, removed);
+        await write(sql, rows);
         // A file that cannot be read is still found by its name.
         await searchIndexer.add(
           sql,
@@ -120,21 +133,16 @@ export async function openCatalog(index: Index, clock: Clock): Promise<Catalog> 
         );
         for (const indexer of indexers) await indexer.add(sql, readable);
       });
-      const removed = entries.flatMap(({ id, previous }) =>
-        previous && previous.id !== id ? toSummary(previous) : [],
-      );
-      changed.emit({ saved: rows.map(toSummary), removed });
+      changed.emit({ saved: rows.map(toSummary), removed: removed.map(toSummary) });
       return notes;
     },
 
     async drop(rows) {
       if (rows.length === 0) return;
-      await index.transaction((sql) =>
-        erase(
-          sql,
-          rows.map(({ key }) => key),
-        ),
-      );
+      await index.transaction(async (sql) => {
+        await unindex(sql, rows);
+        await erase(sql, rows);
+      });
       changed.emit({ saved: [], removed: rows.map(toSummary) });
     },
 

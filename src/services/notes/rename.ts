@@ -36,7 +36,8 @@ export function createRenamer(shelf: Shelf, writes: WritePath, settings: Setting
         ({ target }) => pickTarget(target, row.path, [...namesakes, renamed]) === renamed,
       );
       if (broken.length === 0) continue;
-      await writes.store(id, row.path, retargetLinks(row.text, broken, nameOf(to)), row);
+      const mended = retargetLinks(row.text, broken, nameOf(to));
+      await writes.store(id, row.path, mended, { previous: row });
     }
     return isFinished;
   }

@@ -1,5 +1,5 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import type { NewNote, NoteEdit, Notes, WriteResult } from '@/types/library';
+import type { NewNote, NoteEdit, Notes, UpdateOptions, WriteResult } from '@/types/library';
 import type { Note } from '@/types/note';
 import { fail, succeed } from '@/types/result';
 import { applyEdit, restoreLineEnds } from '../markdown/editFile';
@@ -46,17 +46,22 @@ export function createSaving(shelf: Shelf, writes: WritePath, renamer: Renamer) 
     });
   };
 
-  async function storeEdit(row: TextRow, edit: NoteEdit | null): Promise<WriteResult> {
+  async function storeEdit(
+    row: TextRow,
+    edit: NoteEdit | null,
+    { onWritten }: UpdateOptions,
+  ): Promise<WriteResult> {
     if (edit?.body?.trim() === '') return BLANK;
     const text = edit ? applyEdit(row.text, row.fileId ? edit : { body: edit.body }) : row.text;
-    return text === row.text ? succeed(toNote(row)) : writes.store(row.id, row.path, text, row);
+    if (text === row.text) return succeed(toNote(row));
+    return writes.store(row.id, row.path, text, { previous: row, onWritten });
   }
 
   const update: Notes['update'] = async (id, edit, options = {}) => {
     let oldTitle = '';
     const saved = await writes.runOn(id, options, async (row) => {
       oldTitle = row.title;
-      return row.fault ? unreadable(row) : storeEdit(row, edit(toNote(row)));
+      return row.fault ? unreadable(row) : storeEdit(row, edit(toNote(row)), options);
     });
     if (!saved.ok || saved.value.title === oldTitle) return saved;
     // The text is safe whether or not the file takes its new name.
@@ -81,7 +86,7 @@ export function createSaving(shelf: Shelf, writes: WritePath, renamer: Renamer) 
     // Typed words outlive a file deleted under them.
     const path = row.fault ? (await findFreePath(shelf, row.path)).path : row.path;
     if (text === row.text && !row.fault) return succeed(toNote(row));
-    return writes.store(row.id, path, text, row);
+    return writes.store(row.id, path, text, { previous: row });
   }
 
   /** Saves from the editor. If the file changed too, the newer wins and the other is kept beside it. */

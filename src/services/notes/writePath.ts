@@ -48,12 +48,17 @@ export function createWritePath(shelf: Shelf, folder: NotesFolder, isSubscribed:
   }
 
   /** Writes a note's file and indexes it. Call it in turn. */
-  async function store(id: string, path: string, text: string, previous?: TextRow) {
+  async function store(
+    id: string,
+    path: string,
+    text: string,
+    replacing?: Pick<CatalogEntry, 'previous' | 'onWritten'>,
+  ) {
     // No character takes less than a byte, so a huge text is refused without encoding it.
     const bytes = text.length > MAX_NOTE_BYTES ? null : encodeText(text);
     if (!bytes || bytes.length > MAX_NOTE_BYTES) return TOO_LARGE;
     const file = await shelf.vault().write(path, bytes);
-    return putOne({ id, file, content: parseNoteFile(path, text), previous });
+    return putOne({ id, file, content: parseNoteFile(path, text), ...replacing });
   }
 
   async function guarded<Value>(

@@ -91,6 +91,28 @@ test('a blank correction, or one to a line that has changed, is refused', async 
   expect((await note()).body).toBe(body);
 });
 
+test('a correction is given once its file is written, and one that cannot be written is not', async () => {
+  const { phone, id, write, read, note } = await startScene();
+  const { meetings } = phone.services;
+  await write(TALK);
+  const { path } = await note();
+  const shown = [];
+  meetings.corrected.subscribe((corrected) => shown.push(meetings.read(corrected).summary));
+
+  let letIndexGoOn;
+  const held = new Promise((resolve) => (letIndexGoOn = resolve));
+  phone.around = ({ args }, proceed) => (args[0] === 'BEGIN' ? held.then(proceed) : proceed());
+  must(await meetings.correctSummary(id, 'Prices go up.'));
+  expect(shown).toEqual(['Prices go up.']);
+  expect(phone.outside.read(path)).toContain('Prices go up.');
+  letIndexGoOn();
+  expect((await read()).summary).toBe('Prices go up.');
+
+  phone.host.disk.isFull = true;
+  expect(await meetings.correctSummary(id, 'Prices fall.')).toMatchObject({ reason: 'storage' });
+  expect(shown).toEqual(['Prices go up.']);
+});
+
 test('the shared copy has the notes and transcript, and none of the app’s marks', async () => {
   const { phone, write, note } = await startScene();
   await write(TALK);

@@ -76,3 +76,18 @@ describe.each(Object.entries(OPERATIONS))('%s', (name, [operate, after]) => {
     }
   });
 });
+
+it('finds a note at every step of saving it', async () => {
+  const phone = await startPhone();
+  const { notes } = phone.services;
+  await phone.save(OLD, { id: 'plan' });
+  await phone.settle();
+  const seen = new Set();
+  phone.around = async ({ args: [statement] }, proceed) => {
+    const result = await proceed();
+    if (/^(INSERT|DELETE)/.test(statement)) seen.add((await notes.get('plan'))?.body);
+    return result;
+  };
+  await notes.update('plan', () => ({ body: 'Plan\nnew text' }));
+  expect([...seen]).toEqual([OLD, 'Plan\nnew text']);
+});
