@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
+import { InteractionManager } from 'react-native';
 import { App } from '@/App';
 import { createServices } from '@/services/createServices';
 import { captureInBrowser } from './browser/capture';
@@ -11,6 +12,9 @@ import { systemUiInBrowser } from './browser/systemUi';
 import { voiceInBrowser } from './browser/voice';
 import { mountPanel } from './panel/Panel';
 import { createStandInDevice } from './standins';
+
+// Lists then draw their next rows on a timer, as on a phone. Chromium's idle callbacks can starve.
+InteractionManager.setDeadline(50);
 
 async function start() {
   const otherTabNotice = document.getElementById('other-tab');

@@ -6,6 +6,7 @@ import { EmptyState, NotLoaded } from '@/components/common/EmptyState';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
+import { RowGap } from '@/components/common/RowGap';
 import { Screen } from '@/components/common/Screen';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { Header } from '@/components/navigation/Header';
@@ -53,6 +54,7 @@ export default function SpendingScreen() {
           data={purchases}
           keyExtractor={({ noteId }) => noteId}
           renderItem={({ item }) => <PurchaseRow purchase={item} onPress={() => setChosen(item)} />}
+          ItemSeparatorComponent={RowGap}
           onEndReached={() => purchases.length === limit && setLimit(limit + PAGE)}
           contentContainerStyle={styles.list}
           ListHeaderComponentStyle={styles.top}
@@ -91,6 +93,6 @@ export default function SpendingScreen() {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, gap: space.sm, padding: space.lg },
-  top: { gap: space.sm },
+  list: { flexGrow: 1, padding: space.lg },
+  top: { gap: space.sm, paddingBottom: space.sm },
 });

@@ -133,3 +133,25 @@ test('a 4-hour transcript opens at a moment without drawing every line', async (
   await expect(current(app)).toBeInViewport({ ratio: 1 });
   expect(await app.phone.getByText('This is line').count()).toBeLessThan(100);
 });
+
+test('a long list of actions is drawn as it is scrolled, and its last can be ticked', async ({
+  app,
+}) => {
+  await startWithMeeting(app, 'ready');
+  await expect(app.button('Correct the summary')).toBeVisible();
+  await app.run(({ services }) =>
+    services.meetings.update('short', () => ({
+      actions: Array.from({ length: 40 }, (_, at) => ({ text: `Task ${at + 1}`, startMs: 2000 })),
+    })),
+  );
+  await app.openTab('Actions');
+  const last = app.phone.getByRole('checkbox', { name: 'Done: Task 40' });
+  await app.phone.getByRole('checkbox').first().hover();
+  await expect(last).toHaveCount(0);
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 600);
+    await expect(last).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [50], timeout: 30_000 });
+  await last.click();
+  await expect(last).toBeChecked();
+});

@@ -10,23 +10,25 @@ import { WritingNotes } from './WritingNotes';
 
 type Props = PlayingProps & { tab: Exclude<Tab, 'transcript'> };
 
-function WrittenNotes({ tab, ...shared }: Props) {
+/** What stands in place of notes that have not been written. A problem has its own banner. */
+function placeholderFor(shared: PlayingProps) {
   const { note, meeting } = shared;
   if (note.status === 'processing') return <WritingNotes {...shared} />;
-  if (!hasNotes(meeting)) {
-    if (meeting.problem) return null;
-    if (meeting.stage === 'needsModel') return <NeedsModel {...shared} />;
-  }
-  return tab === 'summary' ? <Summary {...shared} /> : <ItemList {...shared} list={tab} />;
+  if (hasNotes(meeting)) return null;
+  if (meeting.problem) return <></>;
+  return meeting.stage === 'needsModel' ? <NeedsModel {...shared} /> : null;
 }
 
 /** Any tab but the transcript. */
-export function NotesTab(props: Props) {
-  return (
-    <ScreenBody>
-      <MeetingProblem {...props} />
-      <WrittenNotes {...props} />
-      {props.tab === 'summary' && <OwnNotes {...props} />}
-    </ScreenBody>
+export function NotesTab({ tab, ...shared }: Props) {
+  const problem = shared.meeting.problem ? <MeetingProblem {...shared} /> : null;
+  const placeholder = placeholderFor(shared);
+  if (tab !== 'summary' && !placeholder) return <ItemList {...shared} list={tab} above={problem} />;
+  const top = (
+    <>
+      {problem}
+      {placeholder ?? <Summary {...shared} />}
+    </>
   );
+  return tab === 'summary' ? <OwnNotes {...shared} above={top} /> : <ScreenBody>{top}</ScreenBody>;
 }

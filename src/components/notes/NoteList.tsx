@@ -1,7 +1,11 @@
 import { useEffect, useRef } from 'react';
 import { FlatList, Keyboard, StyleSheet, type FlatListProps } from 'react-native';
-import { space } from '@/constants/theme';
 import type { ListedNote } from '@/store/notes';
+import { RowGap } from '../common/RowGap';
+
+/** Each key of a search replaces every row that is drawn, and waits for a batch under way. */
+const SCREENS_DRAWN = 4;
+const ROWS_A_BATCH = 5;
 
 interface Props extends FlatListProps<ListedNote> {
   /** What is listed. When it changes, the list goes back to its top. */
@@ -16,6 +20,9 @@ export function NoteList({ subject, contentContainerStyle, ...rest }: Props) {
     <FlatList
       ref={list}
       keyExtractor={({ note }) => note.id}
+      ItemSeparatorComponent={RowGap}
+      windowSize={SCREENS_DRAWN}
+      maxToRenderPerBatch={ROWS_A_BATCH}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       {...rest}
@@ -24,4 +31,4 @@ export function NoteList({ subject, contentContainerStyle, ...rest }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ rows: { flexGrow: 1, gap: space.sm } });
+const styles = StyleSheet.create({ rows: { flexGrow: 1 } });
