@@ -19,7 +19,10 @@ const openListen = () => router.push('/listen');
 
 export default function HomeScreen() {
   const subscribersOnly = useSubscribersOnly();
-  const query = useLive(['graph'], ({ graph }) => graph.load(), { keepPrevious: true });
+  const query = useLive(['graph'], ({ graph }) => graph.load(), {
+    keepPrevious: true,
+    follows: 'index',
+  });
   const contents = query.data;
   const isSubscribed = useIsSubscribed();
   // A recording outlives a subscription that lapses during it.

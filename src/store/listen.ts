@@ -23,7 +23,7 @@ export function useSpeechLanguage() {
 export function useSpeechProblem(language: string) {
   const { speechChanged } = useServices().listen;
   const { data } = useLive(['speech', language], ({ listen }) => listen.peekSpeech(language), {
-    readsIndex: false,
+    follows: 'nothing',
   });
   useEffect(
     () =>

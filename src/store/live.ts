@@ -23,16 +23,33 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Reloads what is on screen when the index changes or the app comes to the front. */
-export function keepQueriesLive({ index, notes, device, activity }: Services) {
-  const predicate = (query: Query) => query.meta?.readsIndex !== false;
+/**
+ * What makes a query stale, besides the app coming to the front: a note being saved or removed, or
+ * any write to the index, which includes the names and vectors found afterwards.
+ */
+type Follows = 'notes' | 'index' | 'nothing';
+
+/** Gives a function that marks these queries stale, and reloads those on screen between rests. */
+function createReloader(follows: Follows, rest: () => Promise<void>) {
+  const predicate = (query: Query) => (query.meta?.follows ?? 'notes') === follows;
   const invalidate = () => queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
-  let restMs = REST_MS.shortest;
-  let endRest = () => {};
   const reload = coalesce(async () => {
     // A load already under way may have read the index before the change.
-    if (queryClient.isFetching()) await invalidate();
+    if (queryClient.isFetching({ predicate })) await invalidate();
     await invalidate();
+    await rest();
+  });
+  return () => {
+    void queryClient.invalidateQueries({ predicate, refetchType: 'none' });
+    void reload();
+  };
+}
+
+/** Reloads what is on screen when what it follows changes or the app comes to the front. */
+export function keepQueriesLive({ index, notes, device, activity }: Services) {
+  let restMs = REST_MS.shortest;
+  let endRest = () => {};
+  async function restLonger() {
     await delay(REST_MS.shortest);
     await new Promise<void>((resolve) => {
       endRest = resolve;
@@ -43,38 +60,33 @@ export function keepQueriesLive({ index, notes, device, activity }: Services) {
         .then(() => resolve());
       restMs = Math.min(restMs * 1.5, REST_MS.longest);
     });
-  });
+  }
   function hurry() {
     restMs = REST_MS.shortest;
     endRest();
   }
-  function onChange() {
-    void queryClient.invalidateQueries({ predicate, refetchType: 'none' });
-    void reload();
-  }
+  const reloadNotes = createReloader('notes', () => delay(REST_MS.shortest));
   const stops = [
-    index.committed.subscribe(onChange),
+    index.committed.subscribe(createReloader('index', restLonger)),
+    index.emptied.subscribe(reloadNotes),
+    notes.changed.subscribe(reloadNotes),
     notes.changed.subscribe(hurry),
     onComingToFront(device.lifecycle, () => queryClient.invalidateQueries()),
   ];
   return () => stops.forEach((stop) => stop());
 }
 
-/**
- * Loads from the services, and again after each change while the screen is the one in view.
- * What does not read the index reloads only when the app comes to the front.
- */
+/** Loads from the services, and again after each change while the screen is the one in view. */
 export function useLive<Data>(
   queryKey: QueryKey,
   load: (services: Services) => Promise<Data>,
-  { enabled = true, keepPrevious = false, readsIndex = true } = {},
+  { keepPrevious, follows }: { keepPrevious?: boolean; follows?: Follows } = {},
 ) {
   const services = useServices();
   return useQuery({
     queryKey,
     queryFn: () => load(services),
-    enabled,
-    meta: { readsIndex },
+    meta: { follows },
     subscribed: useIsFocused(),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });

@@ -2,5 +2,6 @@ import { useLive } from './live';
 
 /** Undefined until the phone has answered. */
 export const useModelAvailability = () =>
-  useLive(['model'], ({ device }) => device.intelligence.checkAvailability(), { readsIndex: false })
-    .data;
+  useLive(['model'], ({ device }) => device.intelligence.checkAvailability(), {
+    follows: 'nothing',
+  }).data;

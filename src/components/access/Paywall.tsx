@@ -23,7 +23,7 @@ export function Paywall({ onDone }: { onDone(): void }) {
   const [chosenId, setChosenId] = useState<PlanId>('yearly');
   const [isShort, setIsShort] = useState(false);
   const [showsTerms, setShowsTerms] = useState(false);
-  const offer = useLive(['plans'], subscription.getPlans, { readsIndex: false });
+  const offer = useLive(['plans'], subscription.getPlans, { follows: 'nothing' });
   const order = useMutation({
     mutationFn: (what: PlanId | 'restore') =>
       what === 'restore' ? subscription.restore() : subscription.purchase(what),

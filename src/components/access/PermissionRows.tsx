@@ -49,7 +49,9 @@ const STATE_WORDS: Record<PermissionState, string> = {
 
 function PermissionRow({ name, ...words }: Wish) {
   const { permissions } = useServices().device;
-  const check = useLive(['permission', name], () => permissions.check(name), { readsIndex: false });
+  const check = useLive(['permission', name], () => permissions.check(name), {
+    follows: 'nothing',
+  });
   const state = check.data ?? 'undetermined';
 
   async function ask() {

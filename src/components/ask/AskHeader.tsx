@@ -16,7 +16,9 @@ interface Props {
 export function AskHeader({ mood, onClear }: Props) {
   const { voice } = useServices();
   const isMuted = useStore(voice.isMuted);
-  const { data: unread = 0 } = useLive(['unread'], ({ ask }) => ask.countUnread());
+  const { data: unread = 0 } = useLive(['unread'], ({ ask }) => ask.countUnread(), {
+    follows: 'index',
+  });
   const usual = onClear ? 'From your notes' : 'Answers come from your notes';
   const status = unread > 0 ? `${counted(unread, 'note')} still to read` : usual;
   const controls = (onClear || mood === 'listening') && (

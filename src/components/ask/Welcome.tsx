@@ -22,8 +22,10 @@ interface Props {
 /** Ask before its first question. */
 export function Welcome({ isListening, aboutNoteId, onAsk }: Props) {
   const model = useModelAvailability();
-  const { data: suggestions = [] } = useLive(['suggestions', aboutNoteId], ({ ask }) =>
-    ask.suggest(aboutNoteId),
+  const { data: suggestions = [] } = useLive(
+    ['suggestions', aboutNoteId],
+    ({ ask }) => ask.suggest(aboutNoteId),
+    { follows: 'index' },
   );
   return (
     <ScreenBody>

@@ -23,11 +23,15 @@ export function NoteSheet({ note, onClose }: { note: NoteSummary; onClose(): voi
   const { clock } = useServices().device;
   const subscribersOnly = useSubscribersOnly();
   const [isLinking, setIsLinking] = useState(false);
-  const query = useLive(['connected', note.id], async ({ links, names }) => {
-    const linked = await Promise.all([links.outgoing(note.id), links.incoming(note.id)]);
-    const notes = uniqBy(linked.flat(), ({ id }) => id);
-    return { notes, isAlone: notes.length === 0 && (await names.ofNote(note.id)).length === 0 };
-  });
+  const query = useLive(
+    ['connected', note.id],
+    async ({ links, names }) => {
+      const linked = await Promise.all([links.outgoing(note.id), links.incoming(note.id)]);
+      const notes = uniqBy(linked.flat(), ({ id }) => id);
+      return { notes, isAlone: notes.length === 0 && (await names.ofNote(note.id)).length === 0 };
+    },
+    { follows: 'index' },
+  );
   function leaveFor(go: (note: NoteSummary) => void, to = note) {
     onClose();
     go(to);

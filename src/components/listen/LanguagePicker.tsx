@@ -19,7 +19,7 @@ interface Props {
 export function LanguagePicker({ value, onPick, onClose }: Props) {
   const [search, setSearch] = useState('');
   const query = useLive(['speech', 'languages'], ({ listen }) => listen.listLanguages(), {
-    readsIndex: false,
+    follows: 'nothing',
   });
   const { data = [] } = query;
   const matches = data.filter(({ name }) => foldText(name).includes(foldText(search.trim())));

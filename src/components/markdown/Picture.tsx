@@ -22,7 +22,7 @@ export function Picture({ target, description }: { target: string; description: 
       const uri = await links.resolveImage(target, path);
       return uri ? measure(uri) : null;
     },
-    { readsIndex: false },
+    { follows: 'nothing' },
   );
   const label = description || 'Picture';
   if (isPending) return null;

@@ -12,7 +12,7 @@ export function NeedsModel({ note, meeting: { language } }: MeetingProps) {
   const { data: model } = useLive(
     ['model', language],
     ({ device }) => device.intelligence.checkAvailability(language),
-    { readsIndex: false },
+    { follows: 'nothing' },
   );
   const cause = model && !model.ok ? `${model.message} ` : '';
   return (

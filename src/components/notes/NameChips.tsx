@@ -10,7 +10,9 @@ import { NameSheet } from './NameSheet';
 
 /** The people, places and topics that a note mentions. Each lists the notes that share it. */
 export function NameChips({ note: { id } }: { note: Pick<NoteSummary, 'id'> }) {
-  const entities = useLive(['names-of', id], ({ names }) => names.ofNote(id)).data;
+  const entities = useLive(['names-of', id], ({ names }) => names.ofNote(id), {
+    follows: 'index',
+  }).data;
   const [chosen, setChosen] = useState<CountedEntity | null>(null);
   if (!entities?.length) return null;
   return (

@@ -24,7 +24,7 @@ export function NameSheet({ entity, onClose }: { entity: CountedEntity; onClose(
   const query = useLive(
     ['notes-with', entity.id, limit],
     ({ names }) => names.notesWith(entity.id, limit),
-    { keepPrevious: true },
+    { keepPrevious: true, follows: 'index' },
   );
   const ask = useSubscribersOnly()(() => {
     onClose();
