@@ -12,8 +12,8 @@ import { cutIntoPieces, hashOf, proseOf } from './pieces';
 export const NAMES_JOB = 'names';
 
 /** Then other jobs have their turn. */
-const TAGGED_A_STEP = 8;
-const HASHED_A_FRAME = 100;
+const TAGGED_A_STEP = 16;
+const HASHED_A_FRAME = 200;
 
 interface Reading {
   revision: number;

@@ -2,8 +2,8 @@ import { cutAtBreaks } from '../text/cut';
 import { plainText } from '../text/plainText';
 
 /** Tagging takes about 30 ms for each 1,000 characters on a phone, and the screen waits for it. */
-const LONGEST_PIECE = 1200;
-const SHORTEST_PIECE = 500;
+const LONGEST_PIECE = 600;
+const SHORTEST_PIECE = 250;
 const CODE_BLOCK = /^(```|~~~)[^]*?(?:^\1|(?![^]))/gm;
 const CODE_OR_ADDRESS = /`[^`\n]*`|\b(?:https?:\/\/|www\.)[^\s)]+/g;
 
