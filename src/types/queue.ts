@@ -15,7 +15,9 @@ export interface Index {
   query: Sql['query'];
   /** Transactions run one at a time. Inside one, touch nothing but `sql`. */
   transaction<Value>(work: (sql: Sql) => Promise<Value>): Promise<Value>;
-  /** Fires after each transaction; screens reload on it. */
+  /** Runs many large transactions faster, though a read meanwhile may wait longer. */
+  inBulk(work: () => Promise<void>): Promise<void>;
+  /** Fires after each transaction. */
   committed: Signal;
   /** Fires when the index has been replaced by an empty one, so caches of it are void. */
   emptied: Signal;

@@ -4,6 +4,10 @@ import type { DatabaseFile, Sql, SqlValue } from '@/types/storage';
 import { createSerial } from '../serial';
 import { MIGRATIONS } from './migrations';
 
+/** Pages of the write-ahead log between two checkpoints. Every read waits for one under way. */
+const LOG_PAGES = { usual: 300, inBulk: 3000 };
+const checkpointEvery = (pages: number) => `PRAGMA wal_autocheckpoint = ${pages}`;
+
 const isDamage = (error: unknown) =>
   /disk image is malformed|malformed database|not a database|corrupt|vtable constructor failed|unsupported file format|invalid fts5 file format/i.test(
     String(error),
@@ -26,7 +30,7 @@ async function connect(file: DatabaseFile): Promise<Sql> {
   const sql = await file.open();
   // A commit lost to a power cut is read again from the files.
   await sql.runScript(
-    'PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA wal_autocheckpoint = 3000',
+    `PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; ${checkpointEvery(LOG_PAGES.usual)}`,
   );
   const [row] = await sql.query<{ user_version: number }>('PRAGMA user_version');
   const version = row?.user_version ?? 0;
@@ -64,20 +68,26 @@ export async function openIndex(file: DatabaseFile): Promise<Index> {
       committed.emit();
     });
 
+  async function query<Row>(statement: string, params?: readonly SqlValue[]) {
+    const used = connection;
+    try {
+      return await (await used).query<Row>(statement, params);
+    } catch (error) {
+      if (!isDamage(error) && used === connection) throw error;
+      await replace(used);
+      return (await connection).query<Row>(statement, params);
+    }
+  }
+
   return {
     committed,
     emptied,
     reset: () => replace(connection),
+    query,
 
-    async query<Row>(statement: string, params?: readonly SqlValue[]) {
-      const used = connection;
-      try {
-        return await (await used).query<Row>(statement, params);
-      } catch (error) {
-        if (!isDamage(error) && used === connection) throw error;
-        await replace(used);
-        return (await connection).query<Row>(statement, params);
-      }
+    async inBulk(work) {
+      await query(checkpointEvery(LOG_PAGES.inBulk));
+      await work().finally(() => query(checkpointEvery(LOG_PAGES.usual)));
     },
 
     async transaction(work) {

@@ -122,13 +122,15 @@ export async function scanVault(
 
   const topRevision = catalog.reserveRevisions(stale.length);
   const scan: ScanSoFar = { vanished, isOtherFolder, topRevision };
-  let done = 0;
-  for (const batch of inBatches(stale)) {
-    report({ done, total: stale.length });
-    if (done > 0) await shelf.activity.nextLull();
-    await inTurn(() => ingest(shelf, batch, scan));
-    done += batch.length;
-  }
+  await index.inBulk(async () => {
+    let done = 0;
+    for (const batch of inBatches(stale)) {
+      report({ done, total: stale.length });
+      if (done > 0) await shelf.activity.nextLull();
+      await inTurn(() => ingest(shelf, batch, scan));
+      done += batch.length;
+    }
+  });
   for (const keys of chunk([...vanished.files.keys()], BATCH_FILES)) {
     await inTurn(() => settleVanished(shelf, vanished, keys, isOtherFolder));
   }
