@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { findLinks } from '@/services/markdown/linkSyntax';
+import { layoutOf } from '@/services/meetings/file/layout';
 import { meetingLines } from '@/services/meetings/file/places';
 import { must, startPhone } from '../../support/phone';
 
@@ -194,4 +195,23 @@ test('each line gives its section, moment and words', async () => {
     ['transcript', 724_130, 'So we decided to raise prices.'],
   ]);
   expect(note.body.slice(lines[2].start, lines[2].end)).toBe('- Support costs doubled `11:41`');
+});
+
+test('a meeting reads the same whatever was read before it', () => {
+  const line = fc.constantFrom(
+    ...['## Actions', '## Decisions', '## Transcript', '', '  a remark under it'],
+    ...['- `00:01` Hello', '- `00:02` **Ana:** Bye', '- [x] Pay `00:02`', '- [ ] Pay `00:02`'],
+  );
+  const body = fc
+    .array(line, { maxLength: 12 })
+    .map((lines) => `# Talk\n## Transcript\n${lines.join('\n')}`);
+  fc.assert(
+    fc.property(body, body, (before, after) => {
+      layoutOf('');
+      const alone = structuredClone(layoutOf(after));
+      layoutOf(before);
+      expect(layoutOf(after)).toEqual(alone);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
 });

@@ -55,13 +55,34 @@ function sectionNamed(heading: string): ListName | 'summary' | undefined {
   return LISTS.find((list) => SECTIONS[list].heading.toLowerCase() === name);
 }
 
+/** Most edits change or remove one entry or add to the end, and the others need no parsing again. */
+function parsedBefore<Name extends ListName>(
+  before: Layout,
+  name: Name,
+  place: number,
+  text: string,
+) {
+  for (let at = place; at <= place + 1; at++) {
+    const entry: Entry<ItemOf[Name]> | undefined = before.entries[name][at];
+    if (entry && entry.line === entry.lastLine && before.lines[entry.line] === text) return entry;
+  }
+}
+
 /** Gives the last line that the entry takes, or null if the line is no entry. */
-function addEntry<Name extends ListName>({ lines, entries }: Layout, name: Name, line: number) {
-  const parsed = SECTIONS[name].format.parse(lines[line] ?? '');
+function addEntry<Name extends ListName>(
+  { lines, entries }: Layout,
+  name: Name,
+  line: number,
+  before?: Layout,
+) {
+  const text = lines[line] ?? '';
+  const hasDetails = INDENTED.test(lines[line + 1] ?? '');
+  const known = before && !hasDetails && parsedBefore(before, name, entries[name].length, text);
+  const parsed = known || SECTIONS[name].format.parse(text);
   if (!parsed) return null;
   let lastLine = line;
-  while (INDENTED.test(lines[lastLine + 1] ?? '')) lastLine++;
-  if (lastLine > line) {
+  if (hasDetails) {
+    while (INDENTED.test(lines[lastLine + 1] ?? '')) lastLine++;
     const details = lines
       .slice(line + 1, lastLine + 1)
       .map(plainText)
@@ -72,7 +93,7 @@ function addEntry<Name extends ListName>({ lines, entries }: Layout, name: Name,
   return lastLine;
 }
 
-function parseLayout(body: string): Layout {
+function parseLayout(body: string, before?: Layout): Layout {
   const lines = body.split('\n');
   const layout: Layout = {
     lines,
@@ -110,7 +131,9 @@ function parseLayout(body: string): Layout {
       }
       if (heading && (section === 'summary' || !text.startsWith('###'))) section = 'others';
       const taken =
-        section === 'summary' || section === 'others' ? null : addEntry(layout, section, line);
+        section === 'summary' || section === 'others'
+          ? null
+          : addEntry(layout, section, line, before);
       if (taken !== null) {
         line = taken;
         continue;
@@ -125,6 +148,6 @@ function parseLayout(body: string): Layout {
 let latest: { body: string; layout: Layout } | null = null;
 
 export function layoutOf(body: string): Layout {
-  if (latest?.body !== body) latest = { body, layout: parseLayout(body) };
+  if (latest?.body !== body) latest = { body, layout: parseLayout(body, latest?.layout) };
   return latest.layout;
 }
