@@ -134,7 +134,7 @@ test('a 4-hour transcript opens at a moment without drawing every line', async (
   expect(await app.phone.getByText('This is line').count()).toBeLessThan(100);
 });
 
-test('a long list of actions is drawn as it is scrolled, and its last can be ticked', async ({
+test('a long list of actions is drawn as it is scrolled, and a tick that is not saved goes back', async ({
   app,
 }) => {
   await startWithMeeting(app, 'ready');
@@ -153,5 +153,11 @@ test('a long list of actions is drawn as it is scrolled, and its last can be tic
     await expect(last).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [50], timeout: 30_000 });
   await last.click();
+  await app.settle();
+  await expect(last).toBeChecked();
+
+  await app.run(({ device }) => void (device.disk.isFull = true));
+  await last.click();
+  await expect(app.text('out of storage')).toBeVisible();
   await expect(last).toBeChecked();
 });

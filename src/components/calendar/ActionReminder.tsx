@@ -8,13 +8,23 @@ import type { MeetingAction } from '@/types/meeting';
 import type { Note } from '@/types/note';
 import { Chip } from '../common/Chip';
 
-export function ActionReminder({ meeting, action }: { meeting: Note; action: MeetingAction }) {
-  const { calendar, device } = useServices();
+interface Props {
+  meeting: Note;
+  action: MeetingAction;
+}
+
+function Offer({ meeting, action }: Props) {
+  const { calendar } = useServices();
   const remind = useSubscribersOnly()(() => calendar.remindOf(meeting, action).then(reportFailure));
+  return <Chip selected label="Remind me" icon="alarm-outline" onPress={remind} />;
+}
+
+function Linked({ meeting, action }: Props) {
+  const { calendar, device } = useServices();
   const { data: reminder } = useLive(['actionReminder', action.reminderId], () =>
     calendar.reminderOf(action),
   );
-  if (!reminder) return <Chip selected label="Remind me" icon="alarm-outline" onPress={remind} />;
+  if (!reminder) return <Offer meeting={meeting} action={action} />;
 
   const when = briefMoment(reminder.dueAt, device.clock.now());
   return (
@@ -27,3 +37,6 @@ export function ActionReminder({ meeting, action }: { meeting: Note; action: Mee
     />
   );
 }
+
+export const ActionReminder = (props: Props) =>
+  props.action.reminderId ? <Linked {...props} /> : <Offer {...props} />;

@@ -7,9 +7,9 @@ import type { MeetingAction, TranscriptSegment } from '@/types/meeting';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
-import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';
 import { CorrectButton } from './CorrectButton';
+import { Tick } from './Tick';
 
 interface Props {
   item: MeetingAction;
@@ -19,7 +19,7 @@ interface Props {
   onOpen(startMs: number): void;
   onCorrect(): void;
   /** Only an action has one. */
-  onTick?(): void;
+  onTick?(done: boolean): Promise<unknown>;
   trailing: ReactNode;
 }
 
@@ -47,18 +47,7 @@ export function ItemCard({ item, canPlay, source, onOpen, onCorrect, onTick, tra
             {onTick && <AppText variant="secondary">{due ? `${owner} · ${due}` : owner}</AppText>}
             {!!details && <AppText variant="secondary">{details}</AppText>}
           </View>
-          {onTick && (
-            <IconButton
-              role="checkbox"
-              aria-checked={done}
-              label={`Done: ${text}`}
-              tone="quiet"
-              icon={done ? 'checkmark-circle' : 'ellipse-outline'}
-              iconColor={done ? colors.green : colors.textFaint}
-              onPress={onTick}
-              style={styles.tick}
-            />
-          )}
+          {onTick && <Tick action={item} onChange={onTick} />}
         </View>
         {source && (
           <AppText variant="secondary" style={styles.source}>
@@ -97,7 +86,6 @@ const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'flex-start' },
   words: { flex: 1, paddingTop: space.md, paddingRight: space.md },
   done: { textDecorationLine: 'line-through' },
-  tick: { marginLeft: -space.md },
   source: {
     marginTop: space.sm,
     paddingHorizontal: space.md,

@@ -3,7 +3,6 @@ import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
 import { space } from '@/constants/theme';
 import type { ItemList as ListName } from '@/services/meetings/corrections';
 import { useServices } from '@/store/context';
-import { useSubscribersOnly } from '@/store/navigation';
 import { reportFailure } from '@/store/toasts';
 import type { MeetingAction } from '@/types/meeting';
 import { ActionReminder } from '../calendar/ActionReminder';
@@ -31,9 +30,8 @@ export function ItemList({ note, meeting, player, list, above, below }: Props) {
   const { meetings } = useServices();
   const [openPlace, setOpenPlace] = useState(-1);
   const [corrected, setCorrected] = useState<MeetingAction | null>(null);
-  const tick = useSubscribersOnly()((action: MeetingAction) =>
-    meetings.correctItem(note.id, list, action, { done: !action.done }).then(reportFailure),
-  );
+  const tick = (action: MeetingAction, done: boolean) =>
+    meetings.correctItem(note.id, list, action, { done }).then(reportFailure);
   const items: MeetingAction[] = meeting[list];
   const isSummaryAlone = list === 'jottings' && items.length === 0;
 
@@ -50,7 +48,7 @@ export function ItemList({ note, meeting, player, list, above, below }: Props) {
         player.playFrom(startMs);
       }}
       onCorrect={() => setCorrected(item)}
-      onTick={list === 'actions' ? () => tick(item) : undefined}
+      onTick={list === 'actions' ? (done) => tick(item, done) : undefined}
       trailing={
         list === 'actions' &&
         (!item.done || !!item.reminderId) && <ActionReminder meeting={note} action={item} />
