@@ -12,7 +12,8 @@ import { ItemCard } from './ItemCard';
 import { ItemSheet } from './ItemSheet';
 import type { PlayingProps } from './parts';
 
-const A_SCREENFUL = 4;
+/** On the smallest phone. */
+const A_SCREENFUL = 3;
 const NOTHING = {
   keyPoints: { icon: 'list-outline', title: 'No key points' },
   decisions: { icon: 'flag-outline', title: 'No decisions' },
