@@ -56,6 +56,20 @@ test('a swipe asks before it deletes, and a long press offers the same', async (
   await expect.poll(() => folderOf(app).read('.trash/Gate code.md')).toContain('Gate code');
 });
 
+test('a row’s menu keeps its note when a newer one takes the row', async ({ app, page }) => {
+  await app.save('Gate code');
+  await rowOf(app, 'Gate code').hover();
+  await page.mouse.down();
+  await expect(app.button('Link to a note')).toBeVisible();
+  await page.mouse.up();
+  await app.save('Newcomer');
+  await expect(page.locator('main').getByText('Newcomer').first()).toBeAttached();
+  await app.button('Delete').click();
+  await app.button('Delete').click();
+  await expect(rowOf(app, 'Newcomer')).toBeVisible();
+  await expect.poll(() => folderOf(app).read('.trash/Gate code.md')).toContain('Gate code');
+});
+
 test('an unreachable folder and a missing file each say so, with a way out', async ({ app }) => {
   await app.save('Gate code');
   const files = await app.panel('Files');

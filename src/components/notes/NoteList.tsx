@@ -3,7 +3,7 @@ import { FlatList, Keyboard, StyleSheet, type FlatListProps } from 'react-native
 import type { ListedNote } from '@/store/notes';
 import { RowGap } from '../common/RowGap';
 
-/** Each key of a search replaces every row that is drawn, and waits for a batch under way. */
+/** Each key of a search changes every row that is drawn, and waits for a batch under way. */
 const SCREENS_DRAWN = 4;
 const ROWS_A_BATCH = 5;
 
@@ -19,7 +19,8 @@ export function NoteList({ subject, contentContainerStyle, ...rest }: Props) {
   return (
     <FlatList
       ref={list}
-      keyExtractor={({ note }) => note.id}
+      // By place, so that each key of a search refills the rows and builds none.
+      keyExtractor={(_, place) => String(place)}
       ItemSeparatorComponent={RowGap}
       windowSize={SCREENS_DRAWN}
       maxToRenderPerBatch={ROWS_A_BATCH}

@@ -6,6 +6,7 @@ import { opacity, radius, size, space } from '@/constants/theme';
 import { useIsBeingRecorded } from '@/store/listen';
 import { askAbout, openNote } from '@/store/navigation';
 import { useDeleteNote, type ListedNote } from '@/store/notes';
+import type { NoteSummary } from '@/types/note';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { LinkPicker } from './LinkPicker';
@@ -29,7 +30,8 @@ export const SwipeRow = memo(function SwipeRow(listed: ListedNote) {
   const swipeable = useRef<SwipeableMethods>(null);
   // A pointer that is let go after a swipe also counts as a press.
   const isSwiped = useRef(false);
-  const [sheet, setSheet] = useState<'menu' | 'link' | null>(null);
+  // A sheet keeps its note, since the row is given another when the list shifts.
+  const [sheet, setSheet] = useState<{ type: 'menu' | 'link'; note: NoteSummary } | null>(null);
   const closeSheet = () => setSheet(null);
 
   async function remove() {
@@ -53,7 +55,7 @@ export const SwipeRow = memo(function SwipeRow(listed: ListedNote) {
             onPress={() => isSwiped.current || openNote(note)}
             onLongPress={() => {
               Keyboard.dismiss();
-              if (!isSwiped.current) setSheet('menu');
+              if (!isSwiped.current) setSheet({ type: 'menu', note });
             }}
             accessibilityActions={SPOKEN_ACTIONS}
             onAccessibilityAction={({ nativeEvent }) =>
@@ -70,16 +72,16 @@ export const SwipeRow = memo(function SwipeRow(listed: ListedNote) {
           <RetryOrRemove id={note.id} onRemove={remove} />
         </View>
       )}
-      {sheet === 'menu' && (
+      {sheet?.type === 'menu' && (
         <NoteMenu
-          note={note}
-          onAsk={() => askAbout(note)}
-          onLink={() => setSheet('link')}
-          onDelete={remove}
+          note={sheet.note}
+          onAsk={() => askAbout(sheet.note)}
+          onLink={() => setSheet({ ...sheet, type: 'link' })}
+          onDelete={() => deleteNote(sheet.note)}
           onClose={closeSheet}
         />
       )}
-      {sheet === 'link' && <LinkPicker fromId={note.id} onClose={closeSheet} />}
+      {sheet?.type === 'link' && <LinkPicker fromId={sheet.note.id} onClose={closeSheet} />}
     </View>
   );
 });
