@@ -66,6 +66,8 @@ export function ItemList({ note, meeting, player, list, above, below }: Props) {
         initialNumToRender={A_SCREENFUL}
         maxToRenderPerBatch={A_SCREENFUL}
         windowSize={3}
+        // Clipping can keep the summary from being selected on Android.
+        removeClippedSubviews={false}
         ListHeaderComponent={above}
         ListHeaderComponentStyle={[styles.above, isSummaryAlone && styles.fill]}
         ListEmptyComponent={
