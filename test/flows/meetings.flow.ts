@@ -146,10 +146,13 @@ test('a long list of actions is drawn as it is scrolled, and a tick that is not 
   );
   await app.openTab('Actions');
   const last = app.phone.getByRole('checkbox', { name: 'Done: Task 40' });
-  await app.phone.getByRole('checkbox').first().hover();
+  await expect(app.phone.getByRole('checkbox').first()).toBeVisible();
   await expect(last).toHaveCount(0);
   await expect(async () => {
-    await app.page.mouse.wheel(0, 600);
+    await app.phone
+      .getByRole('checkbox')
+      .last()
+      .evaluate((box) => box.scrollIntoView());
     await expect(last).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [50], timeout: 30_000 });
   await last.click();

@@ -22,15 +22,17 @@ test('search keeps the spelling, and filters count facts as notes', async ({ app
   await expect(app.text('Nothing matches “tea"”')).toBeVisible();
 });
 
-test('the list pages down to the oldest note', async ({ app, page }) => {
+test('the list pages down to the oldest note', async ({ app }) => {
   await app.save('Oldest');
   await folderOf(app).write(
     Object.fromEntries(Array.from({ length: 70 }, (_, place) => [`Entry ${place}.md`, 'x'])),
   );
-  await rowOf(app, 'Entry').first().hover();
+  await expect(rowOf(app, 'Entry').first()).toBeVisible();
   await expect(rowOf(app, 'Oldest')).toBeHidden();
   await expect(async () => {
-    await page.mouse.wheel(0, 3000);
+    await rowOf(app, 'Entry')
+      .last()
+      .evaluate((row) => row.scrollIntoView());
     await expect(rowOf(app, 'Oldest')).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [100] });
 });
